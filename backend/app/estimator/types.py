@@ -1,6 +1,6 @@
 """Values that the estimator accepts and returns."""
 
-from collections.abc import Mapping
+from collections.abc import Iterable, Mapping
 from dataclasses import dataclass
 
 
@@ -34,6 +34,17 @@ class Nutrients:
             fat_g=self.fat_g * factor,
             fiber_g=self.fiber_g * factor,
         )
+
+
+def sum_nutrients(parts: Iterable[Nutrients]) -> Nutrients:
+    summands = list(parts)
+    return Nutrients(
+        kcal=sum(part.kcal for part in summands),
+        protein_g=sum(part.protein_g for part in summands),
+        carbs_g=sum(part.carbs_g for part in summands),
+        fat_g=sum(part.fat_g for part in summands),
+        fiber_g=sum(part.fiber_g for part in summands),
+    )
 
 
 @dataclass(frozen=True, slots=True)

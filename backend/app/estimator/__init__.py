@@ -1,0 +1,1 @@
+"""Nutrition estimates from a description or a photo, as pure functions."""

@@ -1,0 +1,1 @@
+"""The foods that the estimator knows."""

@@ -1,0 +1,154 @@
+"""Loads and validates the everyday foods in `data/foods/<category>.toml`."""
+
+import tomllib
+from collections.abc import Iterator, Mapping
+from pathlib import Path
+
+from pydantic import BaseModel, ConfigDict, PositiveFloat, ValidationError
+
+from app.estimator.catalog.food import Dataset, Food, parse_portion
+from app.estimator.catalog.names import format_source
+from app.estimator.catalog.usda import UsdaRow
+from app.estimator.types import Nutrients, sum_nutrients
+
+FOODS_DIRECTORY = Path(__file__).parent / "data" / "foods"
+RECIPE_SOURCE = "A typical recipe, calculated from USDA data"
+
+
+class CatalogError(Exception):
+    """The data files are invalid. Each of `messages` names a file and an entry."""
+
+    def __init__(self, messages: list[str]) -> None:
+        super().__init__("\n".join(messages))
+        self.messages = messages
+
+
+class Entry(BaseModel):
+    """One table of a data file. docs/estimation.md describes the keys."""
+
+    model_config = ConfigDict(extra="forbid")
+
+    aliases: tuple[str, ...] = ()
+    usda: str | None = None
+    recipe: dict[str, PositiveFloat] = {}
+    yield_grams: PositiveFloat | None = None
+    default: str
+    portions: dict[str, PositiveFloat] = {}
+    accompaniments: tuple[str, ...] = ()
+    includes: tuple[str, ...] = ()
+    addition: str | None = None
+    dry: str | None = None
+    ask: bool = False
+
+
+def load_everyday_foods(
+    usda_rows: Mapping[str, UsdaRow], directory: Path = FOODS_DIRECTORY
+) -> list[Food]:
+    """Return the foods of all files in `directory`, or raise one CatalogError with every error."""
+    entries, paths, errors = _read_entries(directory)
+    foods = []
+    for name, entry in entries.items():
+        try:
+            foods.append(_build_food(name, paths[name].stem, entries, usda_rows))
+        except ValueError as error:
+            errors.append(f"{paths[name].name} [{name}]: {error}")
+        errors.extend(
+            f"{paths[name].name} [{name}]: unknown food {other_name!r}"
+            for other_name in (*entry.accompaniments, *entry.includes)
+            if other_name not in entries
+        )
+    errors.extend(_find_duplicate_aliases(entries, paths))
+    if errors:
+        raise CatalogError(errors)
+    return foods
+
+
+def _read_entries(directory: Path) -> tuple[dict[str, Entry], dict[str, Path], list[str]]:
+    entries: dict[str, Entry] = {}
+    paths: dict[str, Path] = {}
+    errors: list[str] = []
+    for path in sorted(directory.glob("*.toml")):
+        try:
+            tables = tomllib.loads(path.read_text(encoding="utf-8"))
+        except tomllib.TOMLDecodeError as error:
+            errors.append(f"{path.name}: {error}")
+            continue
+        for name, table in tables.items():
+            if name in entries:
+                errors.append(f"{path.name} [{name}]: also defined in {paths[name].name}")
+                continue
+            try:
+                entries[name] = Entry.model_validate(table)
+                paths[name] = path
+            except ValidationError as error:
+                errors.extend(
+                    f"{path.name} [{name}]: {'.'.join(map(str, detail['loc']))}: {detail['msg']}"
+                    for detail in error.errors()
+                )
+    return entries, paths, errors
+
+
+def _find_duplicate_aliases(
+    entries: Mapping[str, Entry], paths: Mapping[str, Path]
+) -> Iterator[str]:
+    owners = {name.casefold(): name for name in entries}
+    for name, entry in entries.items():
+        for alias in entry.aliases:
+            owner = owners.setdefault(alias.casefold(), name)
+            if owner != name:
+                yield (
+                    f"{paths[name].name} [{name}]: alias {alias!r} belongs to "
+                    f"{paths[owner].name} [{owner}]"
+                )
+
+
+def _build_food(
+    name: str, file_stem: str, entries: Mapping[str, Entry], usda_rows: Mapping[str, UsdaRow]
+) -> Food:
+    entry = entries[name]
+    nutrients = _compute_nutrients(name, entries, usda_rows)
+    row = usda_rows[entry.usda] if entry.usda else None
+    return Food(
+        name=name,
+        dataset=Dataset.EVERYDAY,
+        category=row.category if row else file_stem,
+        source=format_source(row.description) if row else RECIPE_SOURCE,
+        nutrients=nutrients,
+        portions=entry.portions,
+        default=parse_portion(entry.default, entry.portions),
+        reference=entry.usda,
+        description=row.description if row else "",
+        aliases=entry.aliases,
+        accompaniments=entry.accompaniments,
+        includes=entry.includes,
+        addition=parse_portion(entry.addition, entry.portions) if entry.addition else None,
+        dry_nutrients=_compute_nutrients(entry.dry, entries, usda_rows) if entry.dry else None,
+        has_variable_portion=entry.ask,
+    )
+
+
+def _compute_nutrients(
+    key: str,
+    entries: Mapping[str, Entry],
+    usda_rows: Mapping[str, UsdaRow],
+    ancestors: tuple[str, ...] = (),
+) -> Nutrients:
+    """Return the nutrients per 100 g of the entry or USDA row that `key` names."""
+    if key in usda_rows:
+        return usda_rows[key].nutrients
+    if key not in entries:
+        raise ValueError(f"unknown food or USDA row {key!r}")
+    if key in ancestors:
+        raise ValueError(f"recipe cycle {' > '.join((*ancestors, key))}")
+    entry = entries[key]
+    if bool(entry.usda) == bool(entry.recipe):
+        raise ValueError(f"{key!r} needs exactly one of usda and recipe")
+    if entry.usda:
+        if entry.usda not in usda_rows:
+            raise ValueError(f"unknown USDA row {entry.usda!r}")
+        return usda_rows[entry.usda].nutrients
+    total_grams = entry.yield_grams or sum(entry.recipe.values())
+    return sum_nutrients(
+        _compute_nutrients(part, entries, usda_rows, (*ancestors, key)).scale(grams / total_grams)
+        for part, grams in entry.recipe.items()
+    )

@@ -1,0 +1,68 @@
+"""The catalog's record of one food."""
+
+from collections.abc import Mapping
+from dataclasses import dataclass
+from enum import StrEnum
+from fractions import Fraction
+
+from app.estimator.types import Nutrients
+
+
+class Dataset(StrEnum):
+    EVERYDAY = "everyday"
+    FNDDS = "fndds"
+    SR = "sr"
+    BRANDED = "branded"
+
+
+@dataclass(frozen=True, slots=True)
+class Portion:
+    amount: float
+    unit: str
+
+
+@dataclass(frozen=True, slots=True, eq=False)
+class Food:
+    name: str
+    """User-visible name."""
+    dataset: Dataset
+    category: str
+    """The USDA category of the food's row; for a recipe, the stem of its data file."""
+    source: str
+    """User-visible provenance."""
+    nutrients: Nutrients
+    """Per 100 g."""
+    portions: Mapping[str, float]
+    """Grams in one of each unit that is specific to this food."""
+    default: Portion
+    reference: str | None = None
+    """The `UsdaRow.reference` that supplies `nutrients`; None for a recipe."""
+    description: str = ""
+    """The description of that row."""
+    aliases: tuple[str, ...] = ()
+    accompaniments: tuple[str, ...] = ()
+    """Names of foods that are likely to be eaten with this one."""
+    includes: tuple[str, ...] = ()
+    """Names of foods that `nutrients` already counts."""
+    addition: Portion | None = None
+    """The portion as a topping, filling or side of another food."""
+    dry_nutrients: Nutrients | None = None
+    """Per 100 g of the raw or dry form of a food that is listed cooked."""
+    has_variable_portion: bool = False
+
+    def get_grams(self, portion: Portion) -> float:
+        """Return the weight of `portion`, whose unit is `g` or a key of `portions`."""
+        return portion.amount * (1 if portion.unit == "g" else self.portions[portion.unit])
+
+    @property
+    def default_grams(self) -> float:
+        return self.get_grams(self.default)
+
+
+def parse_portion(text: str, portions: Mapping[str, float]) -> Portion:
+    """Parse text such as `1.5 cup`. Raises ValueError unless the unit is `g` or in `portions`."""
+    amount_text, _, unit = text.partition(" ")
+    amount = float(Fraction(amount_text))
+    if amount <= 0 or (unit != "g" and unit not in portions):
+        raise ValueError(f"portion {text!r} needs a positive amount and g or a key of portions")
+    return Portion(amount, unit)
