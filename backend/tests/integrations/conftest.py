@@ -1,0 +1,1 @@
+from tests.mocks.fixtures import app_store, google_play, mock_server, vendor_client  # noqa: F401
