@@ -9,6 +9,7 @@ module.exports = {
   preset: 'jest-expo',
   roots: ['<rootDir>/src', '<rootDir>/dev'],
   setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/jest.setup.js'],
+  setupFilesAfterEnv: ['<rootDir>/src/i18n/index.ts'],
   // These dependencies are published as ES modules only.
   transformIgnorePatterns: [
     dependencyPattern.replace('(?!(', '(?!(color|gifted-charts-core|'),

@@ -1,0 +1,95 @@
+import { format, parseISO } from 'date-fns';
+import { getCalendars, getLocales } from 'expo-localization';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { DatePickerModal, en, registerTranslation } from 'react-native-paper-dates';
+import { spacing } from '../styles/theme';
+import { Card } from './Card';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { FieldMessage } from './TextField';
+
+/** The pickers take the order of day and month from the device's region. */
+export const PICKER_LOCALE = `en-${getLocales()[0].regionCode ?? 'US'}`;
+registerTranslation(PICKER_LOCALE, en);
+
+const MONDAY = 2;
+
+/** All dates are `YYYY-MM-DD` strings. */
+interface DateFieldProps {
+  label: string;
+  value: string | null;
+  onChange: (date: string) => void;
+  minDate?: string;
+  maxDate?: string;
+}
+
+interface DatePickerProps extends DateFieldProps {
+  isVisible: boolean;
+  onDismiss: () => void;
+}
+
+function parseOptionalDate(date: string | null | undefined): Date | undefined {
+  return date ? parseISO(date) : undefined;
+}
+
+/** The calendar modal. It calls `onDismiss` after `onChange` too. */
+export function DatePicker({
+  isVisible,
+  onDismiss,
+  label,
+  value,
+  onChange,
+  minDate,
+  maxDate,
+}: DatePickerProps) {
+  const { t } = useTranslation();
+  if (!isVisible) return null;
+  return (
+    <DatePickerModal
+      visible
+      mode="single"
+      locale={PICKER_LOCALE}
+      label={label}
+      saveLabel={t('common.actions.done')}
+      startWeekOnMonday={getCalendars()[0].firstWeekday === MONDAY}
+      date={parseOptionalDate(value)}
+      validRange={{ startDate: parseOptionalDate(minDate), endDate: parseOptionalDate(maxDate) }}
+      startYear={parseOptionalDate(minDate)?.getFullYear()}
+      endYear={parseOptionalDate(maxDate)?.getFullYear()}
+      onDismiss={onDismiss}
+      onConfirm={({ date }) => {
+        if (date) onChange(format(date, 'yyyy-MM-dd'));
+        onDismiss();
+      }}
+    />
+  );
+}
+
+export function DateField({ error, ...pickerProps }: DateFieldProps & { error?: string | null }) {
+  const { t } = useTranslation();
+  const [isOpen, setIsOpen] = useState(false);
+  const { label, value } = pickerProps;
+  return (
+    <View style={styles.container}>
+      <Card onPress={() => setIsOpen(true)} style={styles.field}>
+        <View style={styles.labels}>
+          <Text variant="caption">{label}</Text>
+          <Text variant="value">
+            {value ? format(parseISO(value), 'PP') : t('common.chooseDate')}
+          </Text>
+        </View>
+        <Icon name="calendar-outline" color="textSecondary" />
+      </Card>
+      <FieldMessage error={error} />
+      <DatePicker {...pickerProps} isVisible={isOpen} onDismiss={() => setIsOpen(false)} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { gap: 6 },
+  field: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: 13 },
+  labels: { flex: 1 },
+});

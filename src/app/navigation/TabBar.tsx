@@ -1,0 +1,102 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Icon, Text, Touchable } from '../components';
+import { playSelectionHaptic } from '../haptics';
+import { createStyles, fonts, radii, sizes } from '../styles/theme';
+import type { TabParamList } from './types';
+
+const TAB_ICONS = { Today: 'today', Diary: 'book', Weight: 'analytics', Circle: 'people' } as const;
+const ADD_BUTTON_INDEX = 2;
+
+interface TabProps {
+  name: keyof TabParamList;
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+function Tab({ name, isSelected, onPress }: TabProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const color = isSelected ? 'text' : 'textSecondary';
+  return (
+    <Touchable role="tab" aria-selected={isSelected} onPress={onPress} style={styles.slot}>
+      <View>
+        <Icon
+          name={isSelected ? TAB_ICONS[name] : `${TAB_ICONS[name]}-outline`}
+          size={24}
+          color={color}
+        />
+        {isSelected && <View style={styles.indicator} />}
+      </View>
+      <Text variant="footnote" color={color} maxFontSizeMultiplier={1.3} style={styles.label}>
+        {t(`common.tabs.${name}`)}
+      </Text>
+    </Touchable>
+  );
+}
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+
+  const tabs = state.routes.map((route, index) => (
+    <Tab
+      key={route.key}
+      name={route.name as keyof TabParamList}
+      isSelected={index === state.index}
+      onPress={() => {
+        navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
+        navigation.navigate(route.name);
+      }}
+    />
+  ));
+
+  return (
+    <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+      {tabs.slice(0, ADD_BUTTON_INDEX)}
+      <Touchable
+        aria-label={t('common.tabs.addMeal')}
+        onPress={() => {
+          playSelectionHaptic();
+          navigation.navigate('AddMeal');
+        }}
+        style={styles.slot}
+      >
+        <View style={styles.addButton}>
+          <Icon name="add" size={30} color="onPrimary" />
+        </View>
+      </Touchable>
+      {tabs.slice(ADD_BUTTON_INDEX)}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors, shadows }) => ({
+  bar: {
+    flexDirection: 'row',
+    paddingHorizontal: 8,
+    backgroundColor: colors.surface,
+    boxShadow: shadows.bar,
+  },
+  slot: { flex: 1, minHeight: sizes.tabBar, alignItems: 'center', justifyContent: 'center' },
+  label: { fontFamily: fonts.bold, fontSize: 11 },
+  indicator: {
+    position: 'absolute',
+    top: -2,
+    right: -9,
+    width: 6,
+    height: 6,
+    borderRadius: radii.pill,
+    backgroundColor: colors.primary,
+  },
+  addButton: {
+    width: sizes.button,
+    height: sizes.button,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.pill,
+    backgroundColor: colors.primary,
+    boxShadow: shadows.glow,
+  },
+}));

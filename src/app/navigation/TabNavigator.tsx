@@ -1,0 +1,23 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { CircleScreen } from '../screens/Circle/CircleScreen';
+import { DiaryScreen } from '../screens/Diary/DiaryScreen';
+import { TodayScreen } from '../screens/Today/TodayScreen';
+import { WeightScreen } from '../screens/Weight/WeightScreen';
+import { TabBar } from './TabBar';
+import type { TabParamList } from './types';
+
+const Tabs = createBottomTabNavigator<TabParamList>();
+
+export function TabNavigator() {
+  return (
+    <Tabs.Navigator
+      tabBar={(props) => <TabBar {...props} />}
+      screenOptions={{ headerShown: false }}
+    >
+      <Tabs.Screen name="Today" component={TodayScreen} />
+      <Tabs.Screen name="Diary" component={DiaryScreen} />
+      <Tabs.Screen name="Weight" component={WeightScreen} />
+      <Tabs.Screen name="Circle" component={CircleScreen} />
+    </Tabs.Navigator>
+  );
+}

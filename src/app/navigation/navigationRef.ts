@@ -1,0 +1,5 @@
+import { createNavigationContainerRef } from '@react-navigation/native';
+import type { RootStackParamList } from './types';
+
+/** Navigates from outside a screen, such as a notification handler. */
+export const navigationRef = createNavigationContainerRef<RootStackParamList>();

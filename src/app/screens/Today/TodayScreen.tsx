@@ -1,0 +1,17 @@
+import { useTranslation } from 'react-i18next';
+import { Screen, SettingsButton, TabHeader } from '../../components';
+
+export function TodayScreen() {
+  const { t } = useTranslation();
+  return (
+    <Screen
+      header={
+        <TabHeader
+          eyebrow={t('common.appName')}
+          title={t('common.tabs.Today')}
+          action={<SettingsButton />}
+        />
+      }
+    />
+  );
+}
