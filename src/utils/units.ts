@@ -1,7 +1,7 @@
 import { roundTo } from './numbers';
 
 export type WeightUnit = 'kg' | 'lb';
-export type HeightUnit = 'cm' | 'ftIn';
+export type HeightUnit = 'cm' | 'ft';
 
 export interface FeetAndInches {
   feet: number;
