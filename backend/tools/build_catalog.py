@@ -38,7 +38,7 @@ def normalize_unit(label: str) -> str | None:
     words = re.findall(r"[a-z]+", SIZE_PATTERN.sub("", label.split(",")[0]))
     if not words:
         return size[0] if size else None
-    noun = re.sub(r"(?<=[^s])s$", "", words[0])
+    noun = re.sub(r"(?<=ch)es$|(?<=[^s])s$", "", words[0])
     noun = UNIT_SYNONYMS.get(noun, noun)
     if noun in IGNORED_UNITS or len(noun) < 3:
         return None
@@ -51,7 +51,7 @@ def read_sr_file(wheel: zipfile.ZipFile, name: str) -> Iterator[list[str]]:
 
 
 def read_sr_rows(wheel: zipfile.ZipFile) -> Iterator[UsdaRow]:
-    groups = {code: name for code, name in read_sr_file(wheel, "FD_GROUP")}
+    groups = {record[0]: record[1] for record in read_sr_file(wheel, "FD_GROUP")}
     values: defaultdict[str, dict[str, float]] = defaultdict(dict)
     for food_id, nutrient_id, value, *_ in read_sr_file(wheel, "NUT_DATA"):
         values[food_id][nutrient_id] = float(value)

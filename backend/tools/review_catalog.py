@@ -13,9 +13,9 @@ from collections.abc import Iterator
 from pathlib import Path
 from typing import Any
 
-from app.estimator.catalog.everyday import CatalogError, load_everyday_foods
-from app.estimator.catalog.food import Food
-from app.estimator.catalog.usda import read_usda_rows
+from app.estimator.catalog import load_foods
+from app.estimator.catalog.everyday import CatalogError
+from app.estimator.catalog.food import Dataset, Food
 
 MAX_DENSITY_RATIO = 1.4
 MAX_PORTION_RATIO = 2.0
@@ -28,7 +28,7 @@ UNSPECIFIED_PORTION_LABEL = "Quantity not specified"
 
 
 def find_implausible_values(food: Food) -> Iterator[str]:
-    default_kcal = food.nutrients.kcal * food.default_grams / 100
+    default_kcal = food.get_kcal(food.default_grams)
     if food.nutrients.kcal > MAX_KCAL_PER_100_G:
         yield f"{food.nutrients.kcal:.0f} kcal per 100 g"
     if default_kcal > MAX_DEFAULT_KCAL or food.default_grams > MAX_DEFAULT_GRAMS:
@@ -77,7 +77,7 @@ def main() -> None:
     parser.add_argument("reference", type=Path, nargs="?", help="FNDDS foods as JSON lines")
     arguments = parser.parse_args()
     try:
-        foods = load_everyday_foods(read_usda_rows())
+        foods = [food for food in load_foods() if food.dataset is Dataset.EVERYDAY]
     except CatalogError as error:
         sys.exit(f"{error}\n{len(error.messages)} errors")
     for food in foods:

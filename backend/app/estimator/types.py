@@ -1,7 +1,7 @@
 """Values that the estimator accepts and returns."""
 
 from collections.abc import Iterable, Mapping
-from dataclasses import dataclass
+from dataclasses import astuple, dataclass
 
 
 class EstimationError(Exception):
@@ -34,6 +34,11 @@ class Nutrients:
             fat_g=self.fat_g * factor,
             fiber_g=self.fiber_g * factor,
         )
+
+    def subtract(self, other: "Nutrients") -> "Nutrients":
+        """Return the difference, with no value below zero."""
+        pairs = zip(astuple(self), astuple(other), strict=True)
+        return Nutrients(*(max(minuend - subtrahend, 0) for minuend, subtrahend in pairs))
 
 
 def sum_nutrients(parts: Iterable[Nutrients]) -> Nutrients:

@@ -2,11 +2,13 @@
 
 import tomllib
 from collections.abc import Iterator, Mapping
+from dataclasses import replace
 from pathlib import Path
 
 from pydantic import BaseModel, ConfigDict, PositiveFloat, ValidationError
 
-from app.estimator.catalog.food import Dataset, Food, parse_portion
+from app.estimator.catalog.food import Dataset, Food, Portion, Role, parse_portion
+from app.estimator.catalog.groups import GroupClassifier
 from app.estimator.catalog.names import format_source
 from app.estimator.catalog.usda import UsdaRow
 from app.estimator.types import Nutrients, sum_nutrients
@@ -42,14 +44,17 @@ class Entry(BaseModel):
 
 
 def load_everyday_foods(
-    usda_rows: Mapping[str, UsdaRow], directory: Path = FOODS_DIRECTORY
+    usda_rows: Mapping[str, UsdaRow], classifier: GroupClassifier, directory: Path = FOODS_DIRECTORY
 ) -> list[Food]:
     """Return the foods of all files in `directory`, or raise one CatalogError with every error."""
     entries, paths, errors = _read_entries(directory)
     foods = []
     for name, entry in entries.items():
         try:
-            foods.append(_build_food(name, paths[name].stem, entries, usda_rows))
+            food = _build_food(name, paths[name].stem, entries, usda_rows, classifier)
+            foods.append(food)
+            if entry.dry:
+                foods.append(_build_uncooked_food(food, _get_row(entry.dry, usda_rows)))
         except ValueError as error:
             errors.append(f"{paths[name].name} [{name}]: {error}")
         errors.extend(
@@ -103,7 +108,11 @@ def _find_duplicate_aliases(
 
 
 def _build_food(
-    name: str, file_stem: str, entries: Mapping[str, Entry], usda_rows: Mapping[str, UsdaRow]
+    name: str,
+    file_stem: str,
+    entries: Mapping[str, Entry],
+    usda_rows: Mapping[str, UsdaRow],
+    classifier: GroupClassifier,
 ) -> Food:
     entry = entries[name]
     nutrients = _compute_nutrients(name, entries, usda_rows)
@@ -111,20 +120,51 @@ def _build_food(
     return Food(
         name=name,
         dataset=Dataset.EVERYDAY,
-        category=row.category if row else file_stem,
+        group=(
+            classifier.classify(name, row.category)
+            if row
+            else classifier.classify_recipe(name, file_stem)
+        ),
         source=format_source(row.description) if row else RECIPE_SOURCE,
         nutrients=nutrients,
         portions=entry.portions,
         default=parse_portion(entry.default, entry.portions),
-        reference=entry.usda,
         description=row.description if row else "",
         aliases=entry.aliases,
         accompaniments=entry.accompaniments,
         includes=entry.includes,
         addition=parse_portion(entry.addition, entry.portions) if entry.addition else None,
-        dry_nutrients=_compute_nutrients(entry.dry, entries, usda_rows) if entry.dry else None,
         has_variable_portion=entry.ask,
     )
+
+
+def _build_uncooked_food(cooked: Food, row: UsdaRow) -> Food:
+    """Return the raw or dry form of `cooked`; each portion keeps its energy unless `row` has it."""
+    weight_ratio = cooked.nutrients.kcal / row.nutrients.kcal
+    prefix = "Raw" if cooked.group.role is Role.FILLING else "Dry"
+    portions = {unit: round(grams * weight_ratio, 1) for unit, grams in cooked.portions.items()}
+    if "cup" in row.portions:
+        portions = {unit: grams for unit, grams in portions.items() if unit not in ("tbsp", "tsp")}
+        portions["cup"] = row.portions["cup"]
+    names = [name.lower().removeprefix("cooked ") for name in (cooked.name, *cooked.aliases)]
+    return replace(
+        cooked,
+        name=f"{prefix} {names[0]}",
+        source=format_source(row.description),
+        description=row.description,
+        nutrients=row.nutrients,
+        portions=portions,
+        default=Portion(round(cooked.default_grams * weight_ratio), "g"),
+        aliases=tuple(f"{state} {name}" for state in ("raw", "dry") for name in names),
+        accompaniments=(),
+        addition=None,
+    )
+
+
+def _get_row(reference: str, usda_rows: Mapping[str, UsdaRow]) -> UsdaRow:
+    if reference not in usda_rows:
+        raise ValueError(f"unknown USDA row {reference!r}")
+    return usda_rows[reference]
 
 
 def _compute_nutrients(
@@ -144,9 +184,7 @@ def _compute_nutrients(
     if bool(entry.usda) == bool(entry.recipe):
         raise ValueError(f"{key!r} needs exactly one of usda and recipe")
     if entry.usda:
-        if entry.usda not in usda_rows:
-            raise ValueError(f"unknown USDA row {entry.usda!r}")
-        return usda_rows[entry.usda].nutrients
+        return _get_row(entry.usda, usda_rows).nutrients
     total_grams = entry.yield_grams or sum(entry.recipe.values())
     return sum_nutrients(
         _compute_nutrients(part, entries, usda_rows, (*ancestors, key)).scale(grams / total_grams)

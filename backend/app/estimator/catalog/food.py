@@ -21,13 +21,34 @@ class Portion:
     unit: str
 
 
+class Role(StrEnum):
+    DRINK = "drink"
+    DISH = "dish"
+    SNACK = "snack"
+    STAPLE = "staple"
+    FILLING = "filling"
+    CONDIMENT = "condiment"
+
+
+@dataclass(frozen=True, slots=True, eq=False)
+class Group:
+    """What the foods of a USDA category share. `data/groups.toml` describes the fields."""
+
+    name: str
+    role: Role
+    categories: tuple[str, ...]
+    default: Portion
+    portions: Mapping[str, float]
+    parts: tuple[str, ...]
+    additions: Mapping[str, float]
+
+
 @dataclass(frozen=True, slots=True, eq=False)
 class Food:
     name: str
     """User-visible name."""
     dataset: Dataset
-    category: str
-    """The USDA category of the food's row; for a recipe, the stem of its data file."""
+    group: Group
     source: str
     """User-visible provenance."""
     nutrients: Nutrients
@@ -35,10 +56,8 @@ class Food:
     portions: Mapping[str, float]
     """Grams in one of each unit that is specific to this food."""
     default: Portion
-    reference: str | None = None
-    """The `UsdaRow.reference` that supplies `nutrients`; None for a recipe."""
     description: str = ""
-    """The description of that row."""
+    """The description of the USDA row that supplies `nutrients`; empty for a recipe."""
     aliases: tuple[str, ...] = ()
     accompaniments: tuple[str, ...] = ()
     """Names of foods that are likely to be eaten with this one."""
@@ -46,13 +65,14 @@ class Food:
     """Names of foods that `nutrients` already counts."""
     addition: Portion | None = None
     """The portion as a topping, filling or side of another food."""
-    dry_nutrients: Nutrients | None = None
-    """Per 100 g of the raw or dry form of a food that is listed cooked."""
     has_variable_portion: bool = False
 
     def get_grams(self, portion: Portion) -> float:
         """Return the weight of `portion`, whose unit is `g` or a key of `portions`."""
         return portion.amount * (1 if portion.unit == "g" else self.portions[portion.unit])
+
+    def get_kcal(self, grams: float) -> float:
+        return self.nutrients.kcal * grams / 100
 
     @property
     def default_grams(self) -> float:

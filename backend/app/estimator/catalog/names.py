@@ -1,5 +1,67 @@
 """Turns USDA descriptions into text that users see."""
 
+import re
+import string
+from functools import cache
+
+MAX_PREFIX_COUNT = 3
+
+# First segments that name a class and read badly after the food: "Fish, salmon" is "Salmon".
+_OMITTED_CLASS = re.compile(
+    r"(fish|candies|snacks?|beverages|nuts|seeds|spices|crustaceans|mollusks|alcoholic beverages?"
+    r"|fast foods?|restaurant|game meat|melons|sweeteners|formulated bar|leavening agents"
+    r"|frozen novelties|desserts|toppings|soft drink|carbonated beverage)",
+    re.IGNORECASE,
+)
+_SURVEY_TERM = re.compile(
+    r"NFS|NS as to|^separable|^trimmed|all (grades|classes|varieties|types|commercial)|^composite"
+    r"|^(choice|select|prime|imported|domestic|(un)?enriched|drained|other|regular|plain)$"
+    r"|^(broilers?|commercial|variety meats|solids and|drained solids|year round|mature seeds)"
+    r"|^with(out)? (added )?(salt|vitamin|calcium|ascorbic)|^ready.to.(eat|serve|drink|feed)$"
+    r"|^(dry|moist) heat|^from (fast food|restaurant|raw|fresh|other)|^as ingredient|^for use"
+    r"|^(excluding|excludes|includes)|^mixed species|^no added fat$"
+)
+_TRAILING_PHRASE = re.compile(r"(with|without|from|made|no|not|in|on|and|prepared|cooked with) ")
+_TRAILING_STATE = re.compile(r" (added|eaten|only)$")
+_PARENTHETICAL = re.compile(r" ?\(.*?(\)|$)")
+_UPPERCASE_WORD = re.compile(r"\b[A-Z][A-Z'&.-]{2,}\b")
+
 
 def format_source(description: str) -> str:
-    return f"USDA data for {description.lower()}"
+    return f"USDA data for {_lowercase_initial(format_plain_name(description))}"
+
+
+@cache
+def format_plain_name(description: str) -> str:
+    """Reorder a description such as `Rice, brown, cooked, NFS` to `Cooked brown rice`."""
+    head, *qualifiers = (part.strip() for part in _PARENTHETICAL.sub("", description).split(","))
+    qualifiers = [part for part in qualifiers if part and not _SURVEY_TERM.search(part)]
+    if qualifiers and _OMITTED_CLASS.fullmatch(head):
+        head, *qualifiers = qualifiers
+    head = head.replace("Cereals ready-to-eat", "Cereal")
+    if qualifiers and qualifiers[0].lower().endswith(head.lower().removesuffix("s")):
+        head, *qualifiers = qualifiers
+    suffixes = [part for part in qualifiers if _is_trailing(part)]
+    prefixes = [part for part in qualifiers if part not in suffixes]
+    if len(prefixes) > MAX_PREFIX_COUNT:
+        prefixes = [*prefixes[: MAX_PREFIX_COUNT - 1], prefixes[-1]]
+    if _UPPERCASE_WORD.match(head):
+        parts = [head, *prefixes, *suffixes]
+    else:
+        parts = [*reversed(prefixes), _lowercase_initial(head), *suffixes]
+    name = _UPPERCASE_WORD.sub(lambda match: string.capwords(match[0]), " ".join(parts))
+    return name[0].upper() + name[1:]
+
+
+def get_name_endings(name: str) -> list[str]:
+    """Return the endings of the words before `with`, longest first and without a plural s."""
+    words = [word.removesuffix("s") for word in re.split(r" (?:with|from|on) ", name)[0].split()]
+    return [" ".join(words[index:]).lower() for index in range(len(words))]
+
+
+def _is_trailing(qualifier: str) -> bool:
+    return bool(_TRAILING_PHRASE.match(qualifier) or _TRAILING_STATE.search(qualifier))
+
+
+def _lowercase_initial(name: str) -> str:
+    return name.lower() if name[1:].islower() else name

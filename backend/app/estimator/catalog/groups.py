@@ -1,0 +1,67 @@
+"""Assigns each food to a group of `data/groups.toml`."""
+
+import tomllib
+from collections import Counter, defaultdict
+from collections.abc import Iterable
+from pathlib import Path
+
+from app.estimator.catalog.food import Group, Role, parse_portion
+from app.estimator.catalog.names import format_plain_name, get_name_endings
+from app.estimator.catalog.usda import UsdaRow
+
+GROUPS_PATH = Path(__file__).parent / "data" / "groups.toml"
+
+
+def read_groups() -> dict[str, Group]:
+    tables = tomllib.loads(GROUPS_PATH.read_text(encoding="utf-8"))
+    return {
+        name: Group(
+            name=name,
+            role=Role(table["role"]),
+            categories=tuple(table["categories"]),
+            default=parse_portion(table["default"], table["portions"]),
+            portions=table["portions"],
+            parts=tuple(table.get("parts", ())),
+            additions=table.get("additions", {}),
+        )
+        for name, table in tables.items()
+    }
+
+
+class GroupClassifier:
+    """Uses a food's FNDDS category, or else the FNDDS foods whose names end like its name."""
+
+    def __init__(self, usda_rows: Iterable[UsdaRow]) -> None:
+        self._groups = read_groups()
+        self._category_groups = {
+            category: group for group in self._groups.values() for category in group.categories
+        }
+        self._fndds_categories: set[str] = set()
+        votes: defaultdict[str, Counter[Group]] = defaultdict(Counter)
+        for row in usda_rows:
+            if row.reference.startswith("fndds:"):
+                self._fndds_categories.add(row.category)
+                for ending in get_name_endings(format_plain_name(row.description)):
+                    votes[ending][self._category_groups[row.category]] += 1
+        self._ending_groups = {
+            ending: max(counts, key=counts.__getitem__) for ending, counts in votes.items()
+        }
+
+    def classify(self, name: str, category: str) -> Group:
+        category_group = self._category_groups.get(category, self._groups["other"])
+        if category in self._fndds_categories or category_group.name in ("seasoning", "baby_food"):
+            return category_group
+        return self._find_by_ending(name) or category_group
+
+    def classify_recipe(self, name: str, file_stem: str) -> Group:
+        """A recipe named after an ingredient ("Butter chicken") is a dish, not that ingredient."""
+        group = self._find_by_ending(name)
+        if group and group.role is not Role.FILLING:
+            return group
+        return self._category_groups.get(file_stem, self._groups["mixed_dish"])
+
+    def _find_by_ending(self, name: str) -> Group | None:
+        endings = get_name_endings(name)
+        return next(
+            (self._ending_groups[end] for end in endings if end in self._ending_groups), None
+        )

@@ -1,0 +1,145 @@
+"""Describes each way to name a food as weighted search terms."""
+
+import re
+from collections.abc import Iterator, Mapping, Sequence
+from dataclasses import dataclass
+from functools import cache
+from itertools import pairwise
+
+from app.estimator.catalog.food import Dataset, Food
+from app.estimator.text import vocabulary
+from app.estimator.text.tokens import MODIFIER_STEMS
+from app.estimator.text.words import stem_name, stem_words
+
+DATASET_PRIORS = {
+    Dataset.EVERYDAY: 0.0,
+    Dataset.FNDDS: -0.3,
+    Dataset.SR: -0.7,
+    Dataset.BRANDED: -0.7,
+}
+ALIAS_PRIOR = -0.01
+UNSPECIFIED_PRIOR = 0.08
+
+# The cost of a document's term that the query lacks.
+ALIAS_PENALTY = 1.5
+ALIAS_MODIFIER_PENALTY = 0.7
+HEAD_PENALTY = 0.8
+STRONG_MODIFIER_PENALTY = 0.6
+BRANDED_PENALTY = 0.4
+QUALIFIER_PENALTY = 0.35
+MINOR_PENALTY = 0.12
+NEUTRAL_PENALTY = 0.02
+
+STRONG_STEMS = stem_words(vocabulary.STRONG_MODIFIERS)
+_NEUTRAL_STEMS = stem_words(vocabulary.NEUTRAL_WORDS)
+_PREPOSITIONS = stem_words(frozenset({"with", "on", "in", "from"}))
+_NEGATIONS = stem_words(frozenset({"no", "not", "without", "than", "excluding"}))
+STOP_STEMS = _PREPOSITIONS | stem_words(
+    frozenset({"and", "or", "of", "the", "a", "to", "as", "for", "n", "&", ",", "/", ".", ";", ":"})
+)
+_UNSPECIFIED = re.compile(r"NFS|NS as to")
+
+
+@dataclass(frozen=True, slots=True)
+class Document:
+    food: Food
+    prior: float
+    penalties: Mapping[str, float]
+    """The document's terms, each with its cost when the query lacks it."""
+    order_terms: frozenset[str]
+    """Terms for the head noun and adjacent words: "milk chocolate" is not "chocolate milk"."""
+    optional_terms: frozenset[str] = frozenset()
+    """Terms of the food's other names, which earn partial credit."""
+
+
+def format_head_term(stem: str) -> str:
+    return f"^{stem}"
+
+
+def format_pair_terms(stems: Sequence[str]) -> list[str]:
+    return [f"{first} {second}" for first, second in pairwise(stems)]
+
+
+def build_documents(food: Food) -> Iterator[Document]:
+    if food.dataset is Dataset.EVERYDAY:
+        yield from _build_alias_documents(food)
+    elif food.dataset is Dataset.BRANDED:
+        terms, order_terms = _analyze_segment(food.description)
+        penalties = dict.fromkeys(terms, BRANDED_PENALTY)
+        yield Document(food, DATASET_PRIORS[food.dataset], penalties, order_terms)
+    else:
+        yield _build_description_document(food)
+
+
+def _build_alias_documents(food: Food) -> Iterator[Document]:
+    analyses = [_analyze_segment(name) for name in (food.name, *food.aliases)]
+    modifiers = {term for terms, _ in analyses for term in terms if term in MODIFIER_STEMS}
+    optional_terms = frozenset({*modifiers, *_build_description_document(food).penalties})
+    for index, (terms, order_terms) in enumerate(analyses):
+        penalties = {
+            term: ALIAS_MODIFIER_PENALTY if term in MODIFIER_STEMS else ALIAS_PENALTY
+            for term in terms
+        }
+        yield Document(food, ALIAS_PRIOR if index else 0, penalties, order_terms, optional_terms)
+
+
+def _build_description_document(food: Food) -> Document:
+    description, _, parenthetical = food.description.partition("(")
+    remark, _, remainder = parenthetical.partition(")")
+    segments = [segment.strip() for segment in (description + remainder).split(",")]
+    specific_segments = [segment for segment in segments if not _UNSPECIFIED.search(segment)]
+    has_class = len(specific_segments) > 1 and segments[0].lower() in vocabulary.CLASS_NAMES
+    remark_terms, order_terms = _analyze_segment(remark)
+    penalties = dict.fromkeys(remark_terms, MINOR_PENALTY)
+    for index, segment in reversed(list(enumerate(specific_segments))):
+        if index == 0:
+            penalty = MINOR_PENALTY if has_class else HEAD_PENALTY
+        else:
+            penalty = QUALIFIER_PENALTY
+        penalties |= _weigh_segment(segment, penalty)
+        if index <= has_class:
+            order_terms |= _analyze_segment(segment)[1]
+    bonus = UNSPECIFIED_PRIOR if len(specific_segments) < len(segments) else 0
+    return Document(food, DATASET_PRIORS[food.dataset] + bonus, penalties, order_terms)
+
+
+@cache
+def _weigh_segment(segment: str, base_penalty: float) -> dict[str, float]:
+    """Alternatives ("chicken or turkey") share one penalty, and a brand in capitals costs less."""
+    share = 0.5 if " or " in segment or "/" in segment or segment[:4].isupper() else 1
+    penalties = {}
+    for term in _analyze_segment(segment)[0]:
+        if term in _NEUTRAL_STEMS or term.startswith("no_"):
+            penalties[term] = NEUTRAL_PENALTY
+        elif term in STRONG_STEMS:
+            penalties[term] = STRONG_MODIFIER_PENALTY * share
+        elif term in MODIFIER_STEMS:
+            penalties[term] = min(base_penalty, QUALIFIER_PENALTY) * 0.6 * share
+        else:
+            penalties[term] = base_penalty * share
+    return penalties
+
+
+@cache
+def _analyze_segment(segment: str) -> tuple[tuple[str, ...], frozenset[str]]:
+    """Return the terms and the order terms of one name or comma-separated segment."""
+    terms: list[str] = []
+    heads = []
+    is_negated = is_past_head = False
+    for stem in stem_name(segment):
+        if stem in _NEGATIONS and (terms or " " in segment):
+            is_negated = is_past_head = True
+        elif stem in STOP_STEMS:
+            if terms and not is_past_head and (stem in _PREPOSITIONS or stem == "or"):
+                heads.append(terms[-1])
+            is_past_head = is_past_head or stem in _PREPOSITIONS
+        else:
+            terms.append(f"no_{stem}" if is_negated else stem)
+    if not is_past_head or not heads:
+        heads += [term for term in terms if not term.startswith("no_")][-1:]
+    return tuple(terms), frozenset((*map(format_head_term, heads), *format_pair_terms(terms)))
+
+
+def clear_segment_caches() -> None:
+    _weigh_segment.cache_clear()
+    _analyze_segment.cache_clear()

@@ -1,0 +1,86 @@
+"""Everything that is derived from the catalog once, at load time."""
+
+from collections import Counter
+from collections.abc import Iterator, Mapping, Sequence
+from dataclasses import dataclass
+from functools import cache
+
+from app.estimator.catalog import load_foods
+from app.estimator.catalog.food import Dataset, Food
+from app.estimator.text import vocabulary
+from app.estimator.text.documents import build_documents, clear_segment_caches
+from app.estimator.text.index import SearchIndex
+from app.estimator.text.spelling import Speller
+from app.estimator.text.tokens import Kind, Token, classify_words
+from app.estimator.text.words import (
+    PhraseTable,
+    replace_synonyms,
+    split_words,
+    stem_name,
+    stem_word,
+)
+
+
+@dataclass(frozen=True, slots=True, eq=False)
+class Lexicon:
+    foods_by_name: Mapping[str, Food]
+    """Keyed by case-folded name. Of foods that share a name, the first in the catalog."""
+    index: SearchIndex
+    speller: Speller
+    protected_names: PhraseTable[bool]
+    """Everyday names in which a keyword or modifier is part of the name."""
+
+    def get_food(self, name: str) -> Food:
+        return self.foods_by_name[name.casefold()]
+
+    def tokenize(self, text: str) -> list[Token]:
+        words = replace_synonyms(self.speller.correct_words(split_words(text)))
+        return classify_words(words, self.protected_names)
+
+
+@cache
+def load_catalog() -> Lexicon:
+    """Load the catalog and build its indexes, on the first call only."""
+    foods = load_foods()
+    foods_by_name: dict[str, Food] = {}
+    for food in sorted(foods, key=lambda food: list(Dataset).index(food.dataset)):
+        foods_by_name.setdefault(food.name.casefold(), food)
+    index = SearchIndex(document for food in foods for document in build_documents(food))
+    clear_segment_caches()
+    everyday_names = [
+        name
+        for food in foods
+        if food.dataset is Dataset.EVERYDAY
+        for name in (food.name, *food.aliases)
+    ]
+    known_stems = [*index.get_words(), *map(stem_word, vocabulary.FILLERS)]
+    return Lexicon(
+        foods_by_name=foods_by_name,
+        index=index,
+        speller=Speller(_count_spelling_targets(everyday_names), known_stems),
+        protected_names=PhraseTable(dict.fromkeys(_find_protected_names(everyday_names), True)),
+    )
+
+
+def _count_spelling_targets(names: Sequence[str]) -> Counter[str]:
+    synonyms = (*vocabulary.FOOD_SYNONYMS.values(), *vocabulary.QUANTITY_SYNONYMS.values())
+    keywords = (
+        *vocabulary.UNITS,
+        *vocabulary.SIZES,
+        *vocabulary.WEAK_MODIFIERS,
+        *vocabulary.STRONG_MODIFIERS,
+        *(spelling for spellings in synonyms for spelling in spellings),
+    )
+    return Counter(word.text for word in split_words(" ".join((*names, *keywords))))
+
+
+def _find_protected_names(names: Sequence[str]) -> Iterator[tuple[str, ...]]:
+    no_names = PhraseTable[bool]({})
+    for name in names:
+        tokens = classify_words(replace_synonyms(split_words(name)), no_names)
+        kinds = [token.kind for token in tokens]
+        has_keyword = not set(kinds) <= {Kind.NOUN, Kind.MODIFIER}
+        is_quantified = kinds[0] is Kind.UNIT and "of" in (token.text for token in tokens)
+        is_single_keyword = len(tokens) == 1 and kinds[0] is not Kind.FILLER and has_keyword
+        if (has_keyword or Kind.NOUN not in kinds) and not is_quantified and not is_single_keyword:
+            yield stem_name(name)

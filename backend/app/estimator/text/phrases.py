@@ -1,0 +1,148 @@
+"""Splits the tokens of a description into phrases, each with at most one quantity."""
+
+from collections.abc import Iterator, Sequence
+from dataclasses import dataclass, replace
+from enum import StrEnum
+
+from app.estimator.text import vocabulary
+from app.estimator.text.quantities import EXACT_UNITS, Quantity, combine_numbers, parse_quantity
+from app.estimator.text.tokens import Kind, Token
+
+# Quantity words that also choose between foods: "a bar of chocolate".
+_NAMING_WORDS = frozenset({"bar", "stick", "cone", "patty", "fillet", "strip"})
+_MEASURING_UNITS = EXACT_UNITS | set(vocabulary.VOLUME_UNITS)
+
+
+class Link(StrEnum):
+    """How a phrase follows the previous one, weakest first. Values are connector keys."""
+
+    COMMA = "comma"
+    AND = "and"
+    FROM = "from"
+    WITH = "with"
+    STOP = "stop"
+    NOT = "not"
+
+
+@dataclass(frozen=True, slots=True)
+class Phrase:
+    link: Link
+    quantity: Quantity
+    words: tuple[Token, ...]
+    """Nouns and modifiers, in order."""
+    remarks: tuple[Token, ...] = ()
+    """Modifiers from following phrases that have no noun: "chicken, grilled"."""
+
+    @property
+    def nouns(self) -> list[Token]:
+        return [word for word in self.words if word.kind is Kind.NOUN]
+
+
+def split_phrases(tokens: Sequence[Token]) -> list[Phrase]:
+    """Return the phrases that have a noun; the others are folded into their neighbors."""
+    phrases = [_build_phrase(link, run) for link, run in _split_runs(combine_numbers(tokens))]
+    return _fold_nounless_phrases(phrases)
+
+
+def _split_runs(tokens: Sequence[Token]) -> Iterator[tuple[Link, list[Token]]]:
+    link = Link.STOP
+    run: list[Token] = []
+    for index, token in enumerate(tokens):
+        if token.kind is Kind.CONNECTOR:
+            yield link, run
+            link, run = Link(token.text), []
+            continue
+        if _starts_new_quantity(run, tokens[index:]):
+            yield link, run
+            link, run = Link.COMMA, []
+        run.append(token)
+    yield link, run
+
+
+def _starts_new_quantity(run: Sequence[Token], following: Sequence[Token]) -> bool:
+    """Tell "2 eggs 1 toast" (a new food) from "chicken 100g" and "eggs x3" (the same food)."""
+    token = following[0]
+    if not any(previous.kind is Kind.NOUN for previous in run):
+        return False
+    next_texts = [next_token.text for next_token in following[1:4]]
+    if token.kind in (Kind.ARTICLE, Kind.VAGUE):
+        return True
+    if token.kind in (Kind.UNIT, Kind.SIZE):
+        return run[-1].kind is not Kind.NUMBER and "of" in next_texts[:1]
+    if token.kind is not Kind.NUMBER or run[-1].kind is Kind.TIMES:
+        return False
+    if any(previous.kind in (Kind.NUMBER, Kind.ARTICLE) for previous in run):
+        return True
+    return not (next_texts and next_texts[0] in _MEASURING_UNITS and "of" not in next_texts[1:2])
+
+
+def _build_phrase(link: Link, run: Sequence[Token]) -> Phrase:
+    words: list[Token] = []
+    quantity_tokens: list[Token] = []
+    has_noun = False
+    for index, token in enumerate(run):
+        has_noun = has_noun or token.kind is Kind.NOUN
+        is_counted = index > 0 and run[index - 1].kind is Kind.NUMBER
+        if token.kind in (Kind.NOUN, Kind.MODIFIER):
+            words.append(token)
+        elif (token.kind is Kind.SIZE and _describes_next_word(run[index:])) or (token.kind is Kind.UNIT and has_noun and not is_counted):
+            words.append(replace(token, kind=Kind.MODIFIER))
+        else:
+            quantity_tokens.append(token)
+            if token.text in _NAMING_WORDS:
+                words.append(replace(token, kind=Kind.MODIFIER))
+    return Phrase(link, parse_quantity(quantity_tokens), tuple(words))
+
+
+def _describes_next_word(tokens: Sequence[Token]) -> bool:
+    return len(tokens) > 1 and tokens[1].text in ("crust", "rare", "roast", "grain", "cut")
+
+
+def _fold_nounless_phrases(phrases: Sequence[Phrase]) -> list[Phrase]:
+    folded: list[Phrase] = []
+    pending: Phrase | None = None
+    for index, phrase in enumerate(phrases):
+        if pending:
+            phrase = _prepend(pending, phrase)
+            pending = None
+        if phrase.nouns:
+            folded.append(phrase)
+        elif folded and _is_remark(phrase, folded[-1], phrases[index + 1 :]):
+            folded[-1] = _append_remark(folded[-1], phrase)
+        else:
+            pending = phrase
+    return folded
+
+
+def _is_remark(phrase: Phrase, previous: Phrase, following: Sequence[Phrase]) -> bool:
+    """Return whether a phrase without a noun describes the previous food, not the next one."""
+    if not phrase.words and not phrase.quantity.is_stated:
+        return False
+    if not following or following[0].link is Link.STOP or following[0].quantity.is_stated:
+        return True
+    if phrase.quantity.has_article:
+        return False
+    if phrase.quantity.is_stated:
+        return not previous.quantity.has_amount or following[0].link is not Link.COMMA
+    return phrase.link is not Link.STOP
+
+
+def _prepend(earlier: Phrase, phrase: Phrase) -> Phrase:
+    """Join a phrase without a noun to the next: "a warm, crispy waffle", "1 cup, chopped kale"."""
+    link = max(earlier.link, phrase.link, key=list(Link).index)
+    if earlier.link is Link.NOT and earlier.words:
+        return phrase
+    if phrase.quantity.is_stated and not earlier.quantity.has_amount:
+        return replace(phrase, link=link)
+    words = (*earlier.words, *phrase.words) if phrase.link is not Link.STOP else phrase.words
+    return Phrase(link, phrase.quantity.merge(earlier.quantity), words)
+
+
+def _append_remark(phrase: Phrase, remark: Phrase) -> Phrase:
+    words = remark.words
+    if remark.link is Link.NOT:
+        words = tuple(replace(word, text=f"no_{word.stem}") for word in words)
+    quantity = replace(remark.quantity, has_article=False)
+    return replace(
+        phrase, quantity=phrase.quantity.merge(quantity), remarks=(*phrase.remarks, *words)
+    )

@@ -1,0 +1,178 @@
+"""Converts the quantity of a mention into an amount, a unit and a weight."""
+
+from dataclasses import dataclass, replace
+from enum import Enum, auto
+
+from app.estimator.catalog.food import Food, Portion, Role
+from app.estimator.text import vocabulary
+from app.estimator.text.matching import Mention
+from app.estimator.text.units import find_unit_grams, is_bulk_unit, split_size
+from app.estimator.text.words import stem_word
+
+MIN_SINGLE_ITEM_GRAMS = 10
+MAX_PLURAL_ITEM_KCAL = 220
+MIN_COUNT_READ_AS_GRAMS = 50
+SIDE_PORTION_FACTOR = 0.5
+
+
+class Basis(Enum):
+    """What a weight rests on, from the most certain to the least."""
+
+    MEASURED = auto()
+    COUNTED = auto()
+    APPROXIMATE = auto()
+    TYPICAL = auto()
+    VAGUE = auto()
+
+
+@dataclass(frozen=True, slots=True)
+class Serving:
+    amount: float
+    unit: str
+    unit_grams: float
+    basis: Basis
+
+    @property
+    def grams(self) -> float:
+        return self.amount * self.unit_grams
+
+    def scale(self, factor: float) -> "Serving":
+        return replace(self, amount=self.amount * factor)
+
+
+def build_serving(food: Food, portion: Portion, basis: Basis) -> Serving:
+    return Serving(portion.amount, portion.unit, food.get_grams(portion) / portion.amount, basis)
+
+
+def resolve_serving(mention: Mention, host: Food | None = None) -> Serving:
+    """Return the serving that `mention` states; `host` is the food that it is added to."""
+    food, quantity = mention.food, mention.quantity
+    count = 1 if quantity.count is None else quantity.count
+    if quantity.measure:
+        return _resolve_measure(food, quantity.measure).scale(count)
+    unit = quantity.unit or _find_named_unit(mention)
+    if unit and (serving := _resolve_unit(food, unit, quantity.size)):
+        return serving.scale(count)
+    if (
+        quantity.count is not None
+        or quantity.size
+        or (quantity.has_article and not quantity.vague_factor)
+    ):
+        return _resolve_items(mention, count, host)
+    serving = _resolve_addition(food, host) if host else _resolve_unstated(mention)
+    if quantity.vague_factor:
+        return replace(serving, basis=Basis.VAGUE).scale(quantity.vague_factor)
+    return serving
+
+
+def _resolve_measure(food: Food, measure: Portion) -> Serving:
+    if measure.unit == vocabulary.ENERGY_UNIT:
+        grams = 100 * measure.amount / food.nutrients.kcal if food.nutrients.kcal else 0
+        return Serving(grams or food.default_grams, "g", 1, Basis.MEASURED)
+    return Serving(
+        measure.amount, measure.unit, find_unit_grams(food, measure.unit) or 1, Basis.MEASURED
+    )
+
+
+def _find_named_unit(mention: Mention) -> str | None:
+    """Return a unit among the food's words: the slice of "pizza slice", the egg of "3 egg omelet"."""
+    food, quantity = mention.food, mention.quantity
+    units = {stem_word(unit): unit for unit in food.portions}
+    for word in reversed(mention.words):
+        is_trailing_unit = word.text in vocabulary.UNITS and not word.is_in_name
+        if word.stem in units and (quantity.is_stated or is_trailing_unit or word.text == "whole"):
+            is_whole_grain = word.text == "whole" and word is not mention.words[0]
+            if not is_whole_grain:
+                return units[word.stem]
+    return None
+
+
+def _resolve_unit(food: Food, unit: str, size: str | None) -> Serving | None:
+    sized_unit = f"{size} {unit}" if size else unit
+    if size and sized_unit not in food.portions:
+        is_whole_portion = unit in ("serving", "order", "cup", "glass", "piece") or (
+            stem_word(unit) in map(stem_word, food.name.lower().split())
+        )
+        if is_whole_portion and size in food.portions:
+            sized_unit = size
+        elif size == "medium" or size not in vocabulary.SIZES or unit == "cup":
+            sized_unit = unit
+    grams = find_unit_grams(food, sized_unit)
+    if grams is None:
+        return None
+    is_known = unit in food.portions or unit in vocabulary.VOLUME_UNITS
+    is_approximate = not is_known or unit in vocabulary.APPROXIMATE_UNITS or unit == "serving"
+    return Serving(1, sized_unit, grams, Basis.APPROXIMATE if is_approximate else Basis.COUNTED)
+
+
+def _resolve_items(mention: Mention, count: float, host: Food | None) -> Serving:
+    """Resolve a count without a unit: "20 almonds", "a large latte", "half a pizza"."""
+    food, size = mention.food, mention.quantity.size
+    if size and (grams := find_unit_grams(food, size)):
+        return Serving(count, size, grams, Basis.COUNTED)
+    item_unit = _find_item_unit(mention, count)
+    if item_unit is None and count >= MIN_COUNT_READ_AS_GRAMS:
+        return Serving(count, "g", 1, Basis.APPROXIMATE)
+    if item_unit:
+        return (_resolve_unit(food, item_unit, size) or _resolve_unstated(mention)).scale(count)
+    basis = Basis.APPROXIMATE if size else Basis.TYPICAL
+    serving = _resolve_addition(food, host) if host and count == 1 else None
+    serving = serving or build_serving(food, food.default, basis)
+    if size in food.group.portions and food.group.role is Role.DRINK:
+        return Serving(count, size, food.group.portions[size], basis)
+    if food.group.role is Role.DRINK or food.default.unit in vocabulary.CONTAINER_UNITS:
+        serving = replace(serving, basis=Basis.APPROXIMATE)
+    return serving.scale(count * vocabulary.SIZES.get(size or "", 1))
+
+
+def _find_item_unit(mention: Mention, count: float) -> str | None:
+    """Return the unit of one item of the food, or None if the count refers to whole portions."""
+    food = mention.food
+    is_plural = _is_plural(mention)
+    if count <= 1 and is_plural and food.default.amount > 1:
+        return None
+    if count < 1 and "whole" in food.portions and food.default.unit in ("slice", "piece"):
+        return "whole"
+    is_sized_portion = split_size(food.default.unit)[0] and food.name.endswith("s") and count > 3
+    if not is_bulk_unit(food.default.unit) and not (is_sized_portion and "piece" in food.portions):
+        return food.default.unit
+    if food.group.role is Role.DRINK or (count <= 1 and is_plural):
+        return None
+    candidates = [unit for unit in ("medium", "piece", *food.portions) if unit in food.portions]
+    unit = next((unit for unit in candidates if not is_bulk_unit(unit)), None)
+    if unit is None:
+        return "piece" if count > 3 and "piece" in food.group.portions and is_plural else None
+    is_countable = is_plural or food.name.endswith("s") or count > 3
+    return unit if is_countable or food.portions[unit] >= food.default_grams / 2 else None
+
+
+def _resolve_unstated(mention: Mention) -> Serving:
+    """Return the default portion, or two items for a plural such as "eggs"."""
+    food = mention.food
+    serving = build_serving(food, food.default, Basis.TYPICAL)
+    if is_bulk_unit(serving.unit) or serving.amount != 1:
+        return serving
+    is_small_item = food.get_kcal(serving.grams) <= MAX_PLURAL_ITEM_KCAL
+    if _is_plural(mention) and not food.name.endswith("s") and is_small_item:
+        return serving.scale(2)
+    return serving
+
+
+def _resolve_addition(food: Food, host: Food) -> Serving:
+    if food.group.name in host.group.additions:
+        grams = host.group.additions[food.group.name]
+        unit = "cup" if grams > 100 else "tbsp" if grams > 12 else "tsp"
+        unit_grams = find_unit_grams(food, unit) or grams
+        return Serving(
+            max(round(4 * grams / unit_grams) / 4, 0.25), unit, unit_grams, Basis.TYPICAL
+        )
+    if food.addition:
+        return build_serving(food, food.addition, Basis.TYPICAL)
+    serving = build_serving(food, food.default, Basis.TYPICAL)
+    is_filling = food.group.role is Role.FILLING and host.group.role is Role.DISH
+    return serving.scale(SIDE_PORTION_FACTOR) if is_filling else serving
+
+
+def _is_plural(mention: Mention) -> bool:
+    text = mention.words[-1].text if mention.words else ""
+    return text.endswith("s") and not text.endswith(("ss", "us"))

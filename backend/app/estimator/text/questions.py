@@ -1,0 +1,103 @@
+"""Chooses the one portion question that a vague description deserves."""
+
+from collections.abc import Mapping, Sequence
+from dataclasses import dataclass
+from fractions import Fraction
+
+from app.estimator.catalog.food import Food, Role
+from app.estimator.text import vocabulary
+from app.estimator.text.composition import Item
+from app.estimator.text.naming import format_in_sentence, pluralize
+from app.estimator.text.portions import Basis, Serving, build_serving
+from app.estimator.text.units import find_unit_grams, is_bulk_unit, split_size
+from app.estimator.types import Question, QuestionOption
+
+MIN_QUESTION_KCAL = 40
+MIN_QUESTION_SHARE = 0.35
+MIN_BOWL_GRAMS = 130
+
+_BOWL_CUPS = {"A small bowl": 1, "A regular bowl": 1.5, "A large bowl": 2.5}
+_GLASS_MILLILITERS = {"A small glass": 150, "A regular glass": 250, "A large glass": 450}
+_PORTION_FACTORS = {"A small portion": 0.5, "A regular portion": 1, "A large portion": 2}
+
+
+@dataclass(frozen=True, slots=True)
+class PortionQuestion:
+    item_index: int
+    question: Question
+    servings: Mapping[str, Serving]
+    """Keyed by the case-folded label of each option."""
+
+
+def choose_question(items: Sequence[Item], settled_names: set[str]) -> PortionQuestion | None:
+    """Ask about the largest vague food, unless it is minor or named in `settled_names`."""
+    total_kcal = sum(item.kcal for item in items)
+    candidates = [
+        index
+        for index, item in enumerate(items)
+        if item.food.name not in settled_names
+        and (item.serving.basis is Basis.VAGUE or (len(items) == 1 and _is_bare_name(item)))
+        and item.kcal >= max(MIN_QUESTION_KCAL, MIN_QUESTION_SHARE * total_kcal)
+    ]
+    if not candidates:
+        return None
+    index = max(candidates, key=lambda index: items[index].kcal)
+    food = items[index].food
+    servings = _list_servings(food)
+    question_word = "many" if food.name.endswith("s") and not food.name.endswith("us") else "much"
+    question = Question(
+        text=f"How {question_word} {format_in_sentence(food.name)} did you have?",
+        options=tuple(
+            QuestionOption(label, _describe_serving(serving, label))
+            for label, serving in servings.items()
+        ),
+    )
+    return PortionQuestion(
+        index, question, {label.casefold(): serving for label, serving in servings.items()}
+    )
+
+
+def _is_bare_name(item: Item) -> bool:
+    mention = item.mention
+    is_one_word = len(mention.words) == 1
+    return item.food.has_variable_portion and is_one_word and not mention.quantity.is_stated
+
+
+def _list_servings(food: Food) -> dict[str, Serving]:
+    default = build_serving(food, food.default, Basis.APPROXIMATE)
+    if food.group.role is Role.DRINK and default.grams >= MIN_BOWL_GRAMS:
+        return {label: _convert(food, ml, "ml") for label, ml in _GLASS_MILLILITERS.items()}
+    if default.unit in ("cup", "bowl", "plate") and default.grams >= MIN_BOWL_GRAMS:
+        return {label: _convert(food, cups, "cup") for label, cups in _BOWL_CUPS.items()}
+    is_counted = not is_bulk_unit(default.unit) and not split_size(default.unit)[0]
+    if (is_counted or default.unit in ("handful", "tbsp")) and default.grams < MIN_BOWL_GRAMS * 2:
+        step = max(round(default.amount / 2), 1)
+        counts = (step, 2 * step, (3 if default.unit_grams > 60 else 4) * step)
+        return {
+            f"{count} {_format_unit(default.unit, count)}": default.scale(count / default.amount)
+            for count in counts
+        }
+    return {label: default.scale(factor) for label, factor in _PORTION_FACTORS.items()}
+
+
+def _convert(food: Food, amount: float, unit: str) -> Serving:
+    return Serving(amount, unit, find_unit_grams(food, unit) or 1, Basis.APPROXIMATE)
+
+
+def _describe_serving(serving: Serving, label: str) -> str:
+    if serving.unit in vocabulary.VOLUME_UNITS and not label[0].isdigit():
+        return (
+            f"About {_format_amount(serving.amount)} {_format_unit(serving.unit, serving.amount)}"
+        )
+    grams = serving.grams
+    return f"About {round(grams) if grams < 20 else 5 * round(grams / 5)} g"
+
+
+def _format_unit(unit: str, amount: float) -> str:
+    return unit if amount <= 1 or unit in ("ml", "tbsp", "tsp", "fl oz") else pluralize(unit)
+
+
+def _format_amount(amount: float) -> str:
+    whole, remainder = divmod(Fraction(amount).limit_denominator(4), 1)
+    symbols = {"0": "", "1/4": "¼", "1/3": "⅓", "1/2": "½", "2/3": "⅔", "3/4": "¾"}
+    return f"{whole or ''}{symbols[str(remainder)]}" or "¼"
