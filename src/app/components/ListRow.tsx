@@ -1,11 +1,11 @@
 import { Children, Fragment, isValidElement, type PropsWithChildren, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { Switch } from 'react-native-paper';
-import { createStyles, spacing, useTheme } from '../styles/theme';
+import { createStyles, spacing } from '../styles/theme';
 import { Card } from './Card';
 import { Icon, type IconName } from './Icon';
 import { IconTile, type Tone } from './IconTile';
 import { Text } from './Text';
+import { Toggle } from './Toggle';
 import { Touchable } from './Touchable';
 
 interface ListRowProps {
@@ -74,23 +74,6 @@ export function SwitchRow({ value, onChange, ...rowProps }: SwitchRowProps) {
     <ListRow
       {...rowProps}
       trailing={<Toggle label={rowProps.title} value={value} onChange={onChange} />}
-    />
-  );
-}
-
-export function Toggle({
-  label,
-  value,
-  onChange,
-}: { label: string } & Pick<SwitchRowProps, 'value' | 'onChange'>) {
-  const { colors } = useTheme();
-  return (
-    <Switch
-      aria-label={label}
-      value={value}
-      onValueChange={onChange}
-      color={colors.primary}
-      hitSlop={spacing.md}
     />
   );
 }

@@ -16,7 +16,7 @@ function computeContrast(firstColor: string, secondColor: string) {
 const backgroundsByTextColor: [ColorName, ColorName[]][] = [
   ['text', ['background', 'surface', 'surfaceVariant', 'primaryContainer', 'errorContainer']],
   ['textSecondary', ['background', 'surface', 'surfaceVariant', 'primaryContainer']],
-  ['primaryText', ['background', 'surface', 'primaryContainer']],
+  ['primaryText', ['background', 'surface', 'primaryContainer', 'errorContainer']],
   ['infoText', ['infoContainer']],
   ['protein', ['background', 'surface', 'proteinContainer']],
   ['error', ['background', 'surface', 'errorContainer']],

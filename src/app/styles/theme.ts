@@ -13,6 +13,7 @@ const sharedColors = {
   heroAccent: '#5FE8C2',
   heroTrack: 'rgba(255, 255, 255, 0.16)',
   heroDecoration: 'rgba(255, 255, 255, 0.07)',
+  switchThumb: '#7C858F',
   backdrop: 'rgba(0, 0, 0, 0.55)',
 };
 
