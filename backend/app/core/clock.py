@@ -1,0 +1,17 @@
+"""The server's clock. Device clocks decide nothing."""
+
+from datetime import UTC, date, datetime
+from zoneinfo import ZoneInfo
+
+
+def get_current_time() -> datetime:
+    return datetime.now(UTC)
+
+
+def get_local_date(time_zone: str) -> date:
+    return datetime.now(ZoneInfo(time_zone)).date()
+
+
+def calculate_age(birth_date: date, on_date: date) -> int:
+    is_before_birthday = (on_date.month, on_date.day) < (birth_date.month, birth_date.day)
+    return on_date.year - birth_date.year - is_before_birthday

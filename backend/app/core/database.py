@@ -1,0 +1,17 @@
+"""PostgreSQL engine construction."""
+
+from sqlalchemy import make_url
+from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
+
+CONNECT_TIMEOUT_SECONDS = 5
+
+
+def create_database_engine(database_url: str, pool_size: int = 5) -> AsyncEngine:
+    return create_async_engine(
+        make_url(database_url).set(drivername="postgresql+asyncpg"),
+        pool_size=pool_size,
+        max_overflow=0,
+        # Statement parameters hold meal text and weights, which must not reach the logs.
+        hide_parameters=True,
+        connect_args={"timeout": CONNECT_TIMEOUT_SECONDS},
+    )

@@ -1,0 +1,38 @@
+"""Server settings, read from environment variables of the same name in upper case."""
+
+from pathlib import Path
+from typing import Literal
+
+from pydantic import Field, SecretStr
+from pydantic_settings import BaseSettings, SettingsConfigDict
+
+
+class DatabaseSettings(BaseSettings):
+    """The subset that migrations need."""
+
+    model_config = SettingsConfigDict(hide_input_in_errors=True)
+
+    database_url: str
+
+
+class Settings(DatabaseSettings):
+    database_pool_size: int = 10
+    redis_url: str
+    redis_key_prefix: str = "forkful"
+    secret_key: SecretStr = Field(min_length=32)
+    public_url: str = Field(pattern=r"^https?://.*[^/]$")
+    media_directory: Path
+    photo_model_directory: Path | None = None
+    sign_in_requests_per_ip: str = "100/hour"
+
+
+class ProductionSettings(Settings):
+    """Adds the credentials of the integrations that the production entry points construct."""
+
+    public_url: str = Field(pattern=r"^https://.*[^/]$")
+    smtp_host: str
+    smtp_port: int = 587
+    smtp_security: Literal["starttls", "tls"] = "starttls"
+    smtp_username: str | None = None
+    smtp_password: SecretStr | None = None
+    mail_sender: str

@@ -1,0 +1,24 @@
+"""Importing this package registers every table on `Base.metadata`."""
+
+from app.models.auth import SignInCode, UserSession
+from app.models.base import Base
+from app.models.guide import Guide
+from app.models.meal import Correction, Food, Meal, Photo
+from app.models.tombstone import Tombstone
+from app.models.user import Reminder, User
+from app.models.weight import WeightEntry
+
+__all__ = [
+    "Base",
+    "Correction",
+    "Food",
+    "Guide",
+    "Meal",
+    "Photo",
+    "Reminder",
+    "SignInCode",
+    "Tombstone",
+    "User",
+    "UserSession",
+    "WeightEntry",
+]

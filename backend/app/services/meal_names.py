@@ -1,0 +1,8 @@
+from app.models import Meal
+
+
+def refresh_meal_name(meal: Meal) -> None:
+    """Derive the name from the foods, unless the user has named the meal."""
+    if meal.name_edited or not meal.foods:
+        return
+    meal.name = " and ".join(food.name for food in meal.foods[:2])

@@ -1,0 +1,127 @@
+"""Job functions and schedules. Run in production with `python -m app.worker`."""
+
+import asyncio
+import json
+import signal
+from contextlib import suppress
+from typing import Any
+from uuid import UUID
+
+from arq import ArqRedis, cron
+from arq.cron import CronJob
+from arq.worker import Worker, func
+from redis.asyncio import ConnectionPool
+from redis.asyncio.retry import Retry
+from redis.backoff import ConstantBackoff
+from redis.exceptions import ConnectionError as RedisConnectionError
+
+from app.core.errors import NotFoundError, UnauthorizedError
+from app.core.jobs import QueueName, get_queue_key, serialize_job
+from app.core.logging import configure_logging
+from app.core.settings import ProductionSettings, Settings
+from app.estimator.photo import PhotoEstimator
+from app.estimator.text import load_catalog
+from app.production import create_integrations
+from app.runtime import Integrations, Runtime, open_runtime
+from app.services import account_deletion, estimate_sweep, estimation, photos, sessions
+from app.services.sign_in_codes import purge_expired_codes
+
+JobContext = dict[Any, Any]
+"""The runtime and the photo estimator. arq's types require the parameter name `ctx`."""
+
+JOB_TIMEOUT_SECONDS = 15
+POLL_DELAY_SECONDS = 0.02
+CONCURRENT_JOB_COUNTS: dict[QueueName, int] = {"default": 10, "photos": 2}
+"""Photos have their own queue, so that their backlog never delays a text estimate."""
+
+
+async def estimate_meal(ctx: JobContext, user_id: str, meal_id: str, version: int) -> None:
+    # The meal or its account may have been deleted since the job was enqueued.
+    with suppress(NotFoundError, UnauthorizedError):
+        await estimation.estimate_meal(
+            ctx["runtime"], ctx["photo_estimator"], UUID(user_id), UUID(meal_id), version
+        )
+
+
+async def estimate_foods(ctx: JobContext, user_id: str, meal_id: str, _revision: int) -> None:
+    """`_revision` only distinguishes this job's id from that of a job that is finishing."""
+    with suppress(NotFoundError, UnauthorizedError):
+        await estimation.estimate_pending_foods(ctx["runtime"], UUID(user_id), UUID(meal_id))
+
+
+async def sweep_estimates(ctx: JobContext) -> None:
+    await estimate_sweep.sweep_stalled_estimates(ctx["runtime"])
+
+
+async def purge_expired_data(ctx: JobContext) -> None:
+    runtime: Runtime = ctx["runtime"]
+    async with runtime.create_session() as db:
+        await account_deletion.purge_deleted_accounts(db, runtime)
+        await photos.purge_orphaned_photos(db, runtime)
+        await sessions.purge_expired_sessions(db)
+        await purge_expired_codes(db)
+
+
+def create_schedules(key_prefix: str) -> list[CronJob]:
+    """arq derives a job's id from its name, so the prefix separates deployments in one Redis."""
+    return [
+        cron(sweep_estimates, name=f"{key_prefix}:sweep", second=set(range(0, 60, 10))),
+        cron(purge_expired_data, name=f"{key_prefix}:purge", minute=set(range(0, 60, 10))),
+    ]
+
+
+def create_queue_worker(queue_name: QueueName, ctx: JobContext) -> Worker:
+    settings: Settings = ctx["runtime"].settings
+    # Unlike the API, the worker waits for Redis without limit; otherwise arq would exit.
+    connection_pool = ConnectionPool.from_url(
+        settings.redis_url,
+        retry=Retry(ConstantBackoff(1), retries=-1),
+        retry_on_error=[RedisConnectionError],
+    )
+    return Worker(
+        functions=[func(estimate_meal), func(estimate_foods)],
+        cron_jobs=create_schedules(settings.redis_key_prefix) if queue_name == "default" else None,
+        queue_name=get_queue_key(settings.redis_key_prefix, queue_name),
+        redis_pool=ArqRedis(
+            connection_pool, job_serializer=serialize_job, job_deserializer=json.loads
+        ),
+        job_serializer=serialize_job,
+        job_deserializer=json.loads,
+        ctx=dict(ctx),
+        max_jobs=CONCURRENT_JOB_COUNTS[queue_name],
+        job_timeout=JOB_TIMEOUT_SECONDS,
+        keep_result=0,
+        poll_delay=POLL_DELAY_SECONDS,
+        handle_signals=False,
+    )
+
+
+async def serve_queues(runtime: Runtime) -> None:
+    """Run jobs until cancelled. An interrupted job runs again, here or in another worker."""
+    load_catalog()
+    ctx = {
+        "runtime": runtime,
+        "photo_estimator": PhotoEstimator(runtime.settings.photo_model_directory),
+    }
+    workers = [create_queue_worker(queue_name, ctx) for queue_name in CONCURRENT_JOB_COUNTS]
+    try:
+        await asyncio.gather(*(worker.async_run() for worker in workers))
+    finally:
+        for worker in workers:
+            await worker.close()
+
+
+async def run_worker(settings: Settings, integrations: Integrations) -> None:
+    """Serve the queues until SIGINT or SIGTERM."""
+    async with open_runtime(settings, integrations) as runtime:
+        serve_task = asyncio.create_task(serve_queues(runtime))
+        for signal_number in (signal.SIGINT, signal.SIGTERM):
+            asyncio.get_running_loop().add_signal_handler(signal_number, serve_task.cancel)
+        with suppress(asyncio.CancelledError):
+            await serve_task
+
+
+if __name__ == "__main__":
+    configure_logging()
+    production_settings = ProductionSettings()
+    asyncio.run(run_worker(production_settings, create_integrations(production_settings)))
