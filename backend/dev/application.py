@@ -1,0 +1,29 @@
+"""The production application with stand-ins and the development routes."""
+
+from fastapi import FastAPI
+from fastapi.middleware.cors import CORSMiddleware
+
+from app.core.settings import Settings
+from app.main import create_app
+from app.runtime import Integrations
+from dev.fake_mailer import FakeMailer
+from dev.routes import router
+
+BROWSER_PREVIEW_ORIGINS = r"http://(localhost|127\.0\.0\.1):\d+"
+
+
+def create_fake_integrations(settings: Settings) -> Integrations:
+    return Integrations(mailer=FakeMailer())
+
+
+def create_development_app(settings: Settings) -> FastAPI:
+    app = create_app(settings, create_fake_integrations(settings))
+    app.include_router(router)
+    app.add_middleware(
+        CORSMiddleware,
+        allow_origin_regex=BROWSER_PREVIEW_ORIGINS,
+        allow_methods=["*"],
+        allow_headers=["*"],
+        expose_headers=["Retry-After"],
+    )
+    return app
