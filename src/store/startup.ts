@@ -1,0 +1,30 @@
+import { focusManager } from '@tanstack/react-query';
+import { Image } from 'expo-image';
+import { addNetworkStateListener } from 'expo-network';
+import { openDatabaseAsync } from 'expo-sqlite';
+import { AppState } from 'react-native';
+import { registerServices } from '../services/registry';
+import type { Services } from '../services/types';
+import { restoreSession, resumeSession, useSessionStore } from './sessionStore';
+import { refreshToday } from './todayStore';
+
+/** Connects the stores to the device. Rejects when the database cannot be opened. */
+export async function startStores(services: Services): Promise<void> {
+  registerServices(services);
+  refreshToday();
+  await restoreSession(await openDatabaseAsync('forkful.db'));
+
+  AppState.addEventListener('change', (state) => {
+    focusManager.setFocused(state === 'active');
+    if (state !== 'active') return;
+    refreshToday();
+    void resumeSession();
+  });
+  addNetworkStateListener(() => void resumeSession());
+  useSessionStore.subscribe((session, previousSession) => {
+    if (previousSession.phase === 'signedIn' && session.phase === 'signedOut') {
+      void Image.clearMemoryCache();
+      void Image.clearDiskCache();
+    }
+  });
+}

@@ -1,0 +1,26 @@
+import { addDays, format, parseISO } from 'date-fns';
+import type { MealSlot } from '../api/types';
+
+/** A calendar date as `YYYY-MM-DD`. It has no time zone, and sorts as text. */
+export type LocalDate = string;
+
+export function formatLocalDate(date: Date): LocalDate {
+  return format(date, 'yyyy-MM-dd');
+}
+
+/** Midnight of that date in the device's time zone. */
+export function parseLocalDate(localDate: LocalDate): Date {
+  return parseISO(localDate);
+}
+
+export function shiftLocalDate(localDate: LocalDate, dayCount: number): LocalDate {
+  return formatLocalDate(addDays(parseLocalDate(localDate), dayCount));
+}
+
+export function getDefaultSlot(now: Date): MealSlot {
+  const time = format(now, 'HH:mm');
+  if (time >= '04:00' && time < '11:00') return 'breakfast';
+  if (time >= '11:00' && time < '15:00') return 'lunch';
+  if (time >= '17:00' && time < '22:00') return 'dinner';
+  return 'snack';
+}
