@@ -26,7 +26,7 @@ def build_base_foods(
         if any(term in row.description for term in BUTCHERY_TERMS):
             continue
         name = format_plain_name(row.description)
-        group = classifier.classify(name, row.category)
+        group = classifier.classify(name, row)
         template = _find_template(name, group, relatives)
         own_unit = next((unit for unit in SINGLE_ITEM_UNITS if unit in row.portions), None)
         yield Food(

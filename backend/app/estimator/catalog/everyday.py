@@ -42,6 +42,10 @@ class Entry(BaseModel):
     dry: str | None = None
     ask: bool = False
 
+    @property
+    def total_grams(self) -> float:
+        return self.yield_grams or sum(self.recipe.values())
+
 
 def load_everyday_foods(
     usda_rows: Mapping[str, UsdaRow], classifier: GroupClassifier, directory: Path = FOODS_DIRECTORY
@@ -121,9 +125,7 @@ def _build_food(
         name=name,
         dataset=Dataset.EVERYDAY,
         group=(
-            classifier.classify(name, row.category)
-            if row
-            else classifier.classify_recipe(name, file_stem)
+            classifier.classify(name, row) if row else classifier.classify_recipe(name, file_stem)
         ),
         source=format_source(row.description) if row else RECIPE_SOURCE,
         nutrients=nutrients,
@@ -133,6 +135,7 @@ def _build_food(
         aliases=entry.aliases,
         accompaniments=entry.accompaniments,
         includes=entry.includes,
+        recipe_shares={part: grams / entry.total_grams for part, grams in entry.recipe.items()},
         addition=parse_portion(entry.addition, entry.portions) if entry.addition else None,
         has_variable_portion=entry.ask,
     )
@@ -185,8 +188,9 @@ def _compute_nutrients(
         raise ValueError(f"{key!r} needs exactly one of usda and recipe")
     if entry.usda:
         return _get_row(entry.usda, usda_rows).nutrients
-    total_grams = entry.yield_grams or sum(entry.recipe.values())
     return sum_nutrients(
-        _compute_nutrients(part, entries, usda_rows, (*ancestors, key)).scale(grams / total_grams)
+        _compute_nutrients(part, entries, usda_rows, (*ancestors, key)).scale(
+            grams / entry.total_grams
+        )
         for part, grams in entry.recipe.items()
     )

@@ -1,7 +1,7 @@
 """The catalog's record of one food."""
 
 from collections.abc import Mapping
-from dataclasses import dataclass
+from dataclasses import dataclass, field
 from enum import StrEnum
 from fractions import Fraction
 
@@ -63,6 +63,8 @@ class Food:
     """Names of foods that are likely to be eaten with this one."""
     includes: tuple[str, ...] = ()
     """Names of foods that `nutrients` already counts."""
+    recipe_shares: Mapping[str, float] = field(default_factory=dict)
+    """Grams of each ingredient in one gram of a recipe."""
     addition: Portion | None = None
     """The portion as a topping, filling or side of another food."""
     has_variable_portion: bool = False

@@ -10,6 +10,10 @@ from app.estimator.catalog.names import format_plain_name, get_name_endings
 from app.estimator.catalog.usda import UsdaRow
 
 GROUPS_PATH = Path(__file__).parent / "data" / "groups.toml"
+MIN_CHOCOLATE_FAT = 12
+
+# Groups whose SR28 or branded category says more than the ending of a name does.
+_RELIABLE_GROUPS = ("seasoning", "baby_food", "cereal")
 
 
 def read_groups() -> dict[str, Group]:
@@ -47,9 +51,13 @@ class GroupClassifier:
             ending: max(counts, key=counts.__getitem__) for ending, counts in votes.items()
         }
 
-    def classify(self, name: str, category: str) -> Group:
-        category_group = self._category_groups.get(category, self._groups["other"])
-        if category in self._fndds_categories or category_group.name in ("seasoning", "baby_food"):
+    def classify(self, name: str, row: UsdaRow) -> Group:
+        if row.description.startswith("Candies") or row.category in ("Candy", "Chocolate"):
+            return self._groups[
+                "chocolate" if row.nutrients.fat_g >= MIN_CHOCOLATE_FAT else "candy"
+            ]
+        category_group = self._category_groups.get(row.category, self._groups["other"])
+        if row.category in self._fndds_categories or category_group.name in _RELIABLE_GROUPS:
             return category_group
         return self._find_by_ending(name) or category_group
 

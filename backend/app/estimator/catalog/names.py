@@ -10,7 +10,7 @@ MAX_PREFIX_COUNT = 3
 _OMITTED_CLASS = re.compile(
     r"(fish|candies|snacks?|beverages|nuts|seeds|spices|crustaceans|mollusks|alcoholic beverages?"
     r"|fast foods?|restaurant|game meat|melons|sweeteners|formulated bar|leavening agents"
-    r"|frozen novelties|desserts|toppings|soft drink|carbonated beverage)",
+    r"|frozen novelties|desserts|toppings|carbonated beverage)",
     re.IGNORECASE,
 )
 _SURVEY_TERM = re.compile(

@@ -7,7 +7,7 @@ from app.estimator.text.answers import apply_answer
 from app.estimator.text.composition import Item, Meal
 from app.estimator.text.estimates import build_estimate, build_food, get_usual_names
 from app.estimator.text.lexicon import Lexicon, load_catalog
-from app.estimator.text.parsing import MAX_FOODS, parse_meal
+from app.estimator.text.parsing import MAX_FOODS, parse_food, parse_meal
 from app.estimator.text.portions import Basis, Serving, build_serving
 from app.estimator.text.quantities import Quantity, parse_quantity
 from app.estimator.text.questions import choose_question
@@ -61,7 +61,7 @@ def estimate_food(
     `amount` replaces that amount, unless `unit` does not apply to the food.
     """
     lexicon = load_catalog()
-    item = parse_meal(name, lexicon)[0].items[0]
+    item = parse_food(name, lexicon)
     food = item.food
     if food.group.role is Role.CONDIMENT and food.addition and item.serving.basis is Basis.TYPICAL:
         item = replace(item, serving=build_serving(food, food.addition, Basis.TYPICAL))

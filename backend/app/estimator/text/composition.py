@@ -6,11 +6,14 @@ from dataclasses import dataclass, replace
 from app.estimator.catalog.food import Food, Role
 from app.estimator.text.matching import Mention
 from app.estimator.text.phrases import Link
-from app.estimator.text.portions import Serving, resolve_serving
+from app.estimator.text.portions import Basis, Serving, resolve_serving
 from app.estimator.text.tokens import Kind
 from app.estimator.text.words import stem_name, stem_word
 
 MAX_REMOVED_SHARE = 0.4
+MAX_PART_EXCESS = 1.3
+
+_BLENDED_GROUPS = ("smoothie", "milkshake", "protein_shake")
 
 
 @dataclass(frozen=True, slots=True)
@@ -42,39 +45,114 @@ class Meal:
 
 def compose_meal(mentions: Sequence[Mention]) -> Meal:
     meal = Meal([], [])
-    host_index: int | None = None
+    for main, dependents in _group_mentions(mentions):
+        is_eaten = main.link is not Link.NOT and main.quantity.count != 0
+        if not is_eaten:
+            meal.excluded.append(main.food)
+        elif not _is_restatement(main, meal.items):
+            meal.items.extend(_compose_dish(main, dependents))
+        meal.excluded.extend(other.food for other in dependents if other.link is Link.NOT)
+    return meal
+
+
+def _group_mentions(mentions: Sequence[Mention]) -> list[tuple[Mention, list[Mention]]]:
+    """Pair each main food with the following mentions that add to it or take from it."""
+    groups: list[tuple[Mention, list[Mention]]] = []
     link = Link.STOP
     for mention in mentions:
         link = _inherit_link(mention, link)
-        host = meal.items[host_index] if host_index is not None else None
-        if link is Link.NOT or mention.quantity.count == 0:
-            meal.excluded.append(mention.food)
-            if host and host_index is not None:
-                meal.items[host_index] = _remove_part(host, mention)
-        elif host and link in (Link.WITH, Link.FROM):
-            if link is Link.WITH and not _is_part(mention, host):
-                host_food = host.food if _is_addition(mention.food, host.food) else None
-                meal.items.append(Item(mention, resolve_serving(mention, host_food), host_food))
+        has_host = (
+            bool(groups)
+            and groups[-1][0].link is not Link.NOT
+            and groups[-1][0].quantity.count != 0
+        )
+        if has_host and link in (Link.FROM, Link.OR) and not mention.quantity.has_amount:
+            continue
+        if has_host and link in (Link.WITH, Link.INSIDE, Link.NOT) and mention.quantity.count != 0:
+            groups[-1][1].append(replace(mention, link=link))
         else:
-            host_index = len(meal.items)
-            meal.items.append(Item(mention, resolve_serving(mention)))
-    return meal
+            groups.append((replace(mention, link=link), []))
+    return groups
+
+
+def _compose_dish(main: Mention, dependents: Sequence[Mention]) -> list[Item]:
+    host = Item(main, resolve_serving(main))
+    additions = []
+    for mention in dependents:
+        if mention.link is Link.NOT:
+            host = _remove_part(host, mention)
+        elif serving := _count_host_by_part(host, mention):
+            host = replace(host, serving=serving)
+        else:
+            additions.append(_build_addition(mention, host))
+    if _is_recipe_title(host, additions):
+        return [replace(item, host=None) for item in additions]
+    return [host, *(item for item in additions if not _is_part(item, host))]
+
+
+def _count_host_by_part(host: Item, mention: Mention) -> Serving | None:
+    """Return the serving of an "omelet with 3 eggs", a dish that has a portion named "egg"."""
+    unit, count = mention.food.name.lower(), mention.quantity.count
+    if count is None or host.mention.quantity.has_amount or unit not in host.food.portions:
+        return None
+    return Serving(count, unit, host.food.portions[unit], Basis.COUNTED)
+
+
+def _build_addition(mention: Mention, host: Item) -> Item:
+    if mention.link is not Link.INSIDE and not _is_addition(mention.food, host.food):
+        return Item(mention, resolve_serving(mention))
+    serving = resolve_serving(mention, host.food)
+    is_spread_on_each = host.food.group.name in ("bread", "bagel") and host.mention.quantity.count
+    if (
+        is_spread_on_each
+        and serving.basis is Basis.TYPICAL
+        and mention.food.group.role is Role.CONDIMENT
+    ):
+        serving = serving.scale(host.serving.amount if host.serving.unit != "g" else 1)
+    return Item(mention, serving, host.food)
+
+
+def _is_recipe_title(host: Item, additions: Sequence[Item]) -> bool:
+    """Return whether the measured additions make up the dish: "smoothie with 1 banana and..."."""
+    measured_kcal = [item.kcal for item in additions if item.mention.quantity.has_amount]
+    return (
+        host.food.group.name in _BLENDED_GROUPS
+        and not host.mention.quantity.has_amount
+        and len(measured_kcal) > 1
+        and sum(measured_kcal) >= host.kcal / 2
+    )
 
 
 def _inherit_link(mention: Mention, previous_link: Link) -> Link:
     """Continue "with" over a list ("with milk and sugar") until another dish or drink begins."""
+    if mention.link is Link.OR and previous_link is Link.NOT:
+        return Link.NOT
     if mention.link not in (Link.AND, Link.COMMA):
         return mention.link
-    role = mention.food.group.role
+    group, quantity = mention.food.group, mention.quantity
+    is_topping = group.role in (Role.FILLING, Role.CONDIMENT)
     if previous_link is Link.NOT:
-        is_topping = role in (Role.FILLING, Role.CONDIMENT) and not mention.quantity.is_stated
-        return Link.NOT if is_topping and mention.link is Link.AND else mention.link
-    is_topping = role in (Role.FILLING, Role.CONDIMENT) or mention.food.addition is not None
-    if previous_link is Link.WITH and is_topping and not mention.quantity.has_article:
+        is_continued = is_topping and not quantity.is_stated and mention.link is Link.AND
+        return Link.NOT if is_continued else mention.link
+    is_topping = is_topping or mention.food.addition is not None
+    if previous_link is Link.WITH and is_topping and not quantity.has_article:
         return Link.WITH
-    if role is Role.CONDIMENT or (mention.food.group.name == "milk" and mention.link is Link.AND):
-        return Link.WITH if not mention.quantity.is_stated else mention.link
+    if previous_link is Link.INSIDE and not quantity.has_article:
+        return Link.INSIDE if is_topping or group.role is Role.STAPLE else mention.link
+    if group.role is Role.CONDIMENT or (group.name == "milk" and mention.link is Link.AND):
+        return mention.link if quantity.is_stated else Link.WITH
     return mention.link
+
+
+def _is_restatement(mention: Mention, items: Sequence[Item]) -> bool:
+    """Return whether `mention` names the previous food again: "a pear, my favorite fruit"."""
+    if not items or mention.link is not Link.COMMA or mention.quantity.has_amount:
+        return False
+    previous = items[-1].food
+    is_class = (
+        len(mention.food.name.split()) == 1 and mention.food.name.lower() == previous.group.name
+    )
+    return mention.food is previous or is_class
 
 
 def _is_addition(food: Food, host: Food) -> bool:
@@ -84,40 +162,50 @@ def _is_addition(food: Food, host: Food) -> bool:
     return food.group.role is not Role.DISH
 
 
-def _is_part(mention: Mention, host: Item) -> bool:
-    """Return whether the host's numbers already count the food of `mention`."""
-    if mention.quantity.has_amount:
-        return False
-    is_weighed = host.mention.quantity.measure or host.mention.quantity.unit == "cup"
-    if mention.is_ingredient and is_weighed:
-        return True
+def _is_part(item: Item, host: Item) -> bool:
+    """Return whether the numbers of `host` already count `item`."""
+    mention = item.mention
     if any(word.text == "extra" for word in mention.words):
         return False
+    if mention.quantity.has_amount:
+        share = host.food.recipe_shares.get(item.food.name, 0)
+        is_counted = mention.quantity.unit is None and mention.quantity.measure is None
+        return is_counted and item.serving.grams <= MAX_PART_EXCESS * share * host.serving.grams
+    is_weighed = host.mention.quantity.measure or host.mention.quantity.unit == "cup"
+    is_filling = item.host is not None and host.food.group.role is Role.DISH
+    if is_weighed and (
+        mention.link is Link.INSIDE or (is_filling and not mention.quantity.has_article)
+    ):
+        return True
     return _contains(host.food, mention)
 
 
 def _contains(dish: Food, mention: Mention) -> bool:
-    nouns = [word.stem for word in mention.words if word.kind is Kind.NOUN]
+    part_names = list(dish.includes)
+    if dish.group.role is Role.DISH and mention.food.group.name not in ("fat", "sugar"):
+        part_names += dish.recipe_shares
     part_stems = {
-        *(stem_name(name)[-1] for name in dish.includes),
+        *(stem_name(name)[-1] for name in part_names),
         *(stem_word(part) for part in dish.group.parts),
         *(stem_name(dish.name) if dish.group.role is not Role.DRINK else ()),
     }
+    nouns = [word.stem for word in mention.words if word.kind is Kind.NOUN]
     head_stems = {*nouns[-1:], stem_name(mention.food.name)[-1]}
-    return mention.food.name in dish.includes or not head_stems.isdisjoint(part_stems)
+    return mention.food.name in part_names or not head_stems.isdisjoint(part_stems)
 
 
 def _remove_part(host: Item, mention: Mention) -> Item:
     """Subtract a negated food from a dish that contains it: "a burger without the bun"."""
     dish, part = host.food, mention.food
-    if not _contains(dish, mention) or not dish.nutrients.kcal:
+    part_grams = dish.recipe_shares.get(part.name, 0) * dish.default_grams
+    if not part_grams and not _contains(dish, mention):
         return host
-    part_grams = resolve_serving(mention, dish).grams
+    part_grams = part_grams or resolve_serving(mention, dish).grams
     max_kcal = MAX_REMOVED_SHARE * dish.get_kcal(dish.default_grams)
     if part.get_kcal(part_grams) > max_kcal:
         part_grams *= max_kcal / part.get_kcal(part_grams)
     nutrients = dish.nutrients.subtract(part.nutrients.scale(part_grams / dish.default_grams))
     conjunction = "or" if " without " in dish.name else "without"
-    name = f"{dish.name} {conjunction} {part.name.lower()}"
+    name = f"{dish.name} {conjunction} {' '.join(word.text for word in mention.words)}"
     food = replace(dish, name=name, nutrients=nutrients)
     return replace(host, mention=replace(host.mention, food=food))

@@ -33,9 +33,30 @@ NEUTRAL_PENALTY = 0.02
 STRONG_STEMS = stem_words(vocabulary.STRONG_MODIFIERS)
 _NEUTRAL_STEMS = stem_words(vocabulary.NEUTRAL_WORDS)
 _PREPOSITIONS = stem_words(frozenset({"with", "on", "in", "from"}))
+_HEAD_ENDINGS = _PREPOSITIONS | {"and", "or"}
 _NEGATIONS = stem_words(frozenset({"no", "not", "without", "than", "excluding"}))
 STOP_STEMS = _PREPOSITIONS | stem_words(
-    frozenset({"and", "or", "of", "the", "a", "to", "as", "for", "n", "&", ",", "/", ".", ";", ":"})
+    frozenset(
+        {
+            "and",
+            "or",
+            "of",
+            "the",
+            "a",
+            "to",
+            "as",
+            "for",
+            "n",
+            "&",
+            ",",
+            "/",
+            ".",
+            ";",
+            ":",
+            "(",
+            ")",
+        }
+    )
 )
 _UNSPECIFIED = re.compile(r"NFS|NS as to")
 
@@ -57,7 +78,12 @@ def format_head_term(stem: str) -> str:
 
 
 def format_pair_terms(stems: Sequence[str]) -> list[str]:
-    return [f"{first} {second}" for first, second in pairwise(stems)]
+    """Return a term for each two adjacent words, which tells whether a connector is between."""
+    words = [(index, stem) for index, stem in enumerate(stems) if stem not in STOP_STEMS]
+    return [
+        f"{first} {second}" if second_index == first_index + 1 else f"{first} & {second}"
+        for (first_index, first), (second_index, second) in pairwise(words)
+    ]
 
 
 def build_documents(food: Food) -> Iterator[Document]:
@@ -73,7 +99,9 @@ def build_documents(food: Food) -> Iterator[Document]:
 
 def _build_alias_documents(food: Food) -> Iterator[Document]:
     analyses = [_analyze_segment(name) for name in (food.name, *food.aliases)]
-    modifiers = {term for terms, _ in analyses for term in terms if term in MODIFIER_STEMS}
+    modifiers = {
+        term for terms, _ in analyses for term in terms if term in MODIFIER_STEMS
+    } - STRONG_STEMS
     optional_terms = frozenset({*modifiers, *_build_description_document(food).penalties})
     for index, (terms, order_terms) in enumerate(analyses):
         penalties = {
@@ -123,21 +151,21 @@ def _weigh_segment(segment: str, base_penalty: float) -> dict[str, float]:
 @cache
 def _analyze_segment(segment: str) -> tuple[tuple[str, ...], frozenset[str]]:
     """Return the terms and the order terms of one name or comma-separated segment."""
-    terms: list[str] = []
+    stems: list[str] = []
     heads = []
     is_negated = is_past_head = False
     for stem in stem_name(segment):
-        if stem in _NEGATIONS and (terms or " " in segment):
-            is_negated = is_past_head = True
-        elif stem in STOP_STEMS:
-            if terms and not is_past_head and (stem in _PREPOSITIONS or stem == "or"):
-                heads.append(terms[-1])
-            is_past_head = is_past_head or stem in _PREPOSITIONS
-        else:
-            terms.append(f"no_{stem}" if is_negated else stem)
-    if not is_past_head or not heads:
-        heads += [term for term in terms if not term.startswith("no_")][-1:]
-    return tuple(terms), frozenset((*map(format_head_term, heads), *format_pair_terms(terms)))
+        if stem in _NEGATIONS:
+            is_negated = True
+            stem = "with"
+        if stem in _HEAD_ENDINGS and stems and not is_past_head:
+            heads.append(stems[-1])
+        is_past_head = is_past_head or stem in _PREPOSITIONS
+        stems.append(f"no_{stem}" if is_negated and stem not in STOP_STEMS else stem)
+    if not is_past_head:
+        heads += stems[-1:]
+    terms = tuple(stem for stem in stems if stem not in STOP_STEMS)
+    return terms, frozenset((*map(format_head_term, heads), *format_pair_terms(stems)))
 
 
 def clear_segment_caches() -> None:

@@ -9,7 +9,7 @@ from numpy.typing import NDArray
 
 from app.estimator.text.documents import Document
 
-OPTIONAL_TERM_CREDIT = 0.6
+OPTIONAL_TERM_CREDIT = 0.8
 
 Query = Mapping[str, float]
 """Search terms and their weights."""

@@ -24,7 +24,7 @@ from app.estimator.text.words import (
 @dataclass(frozen=True, slots=True, eq=False)
 class Lexicon:
     foods_by_name: Mapping[str, Food]
-    """Keyed by case-folded name. Of foods that share a name, the first in the catalog."""
+    """Keyed by case-folded name or alias. Of foods that share one, the first by `Dataset`."""
     index: SearchIndex
     speller: Speller
     protected_names: PhraseTable[bool]
@@ -32,6 +32,9 @@ class Lexicon:
 
     def get_food(self, name: str) -> Food:
         return self.foods_by_name[name.casefold()]
+
+    def find_food(self, name: str) -> Food | None:
+        return self.foods_by_name.get(" ".join(name.split()).casefold())
 
     def tokenize(self, text: str) -> list[Token]:
         words = replace_synonyms(self.speller.correct_words(split_words(text)))
@@ -42,17 +45,17 @@ class Lexicon:
 def load_catalog() -> Lexicon:
     """Load the catalog and build its indexes, on the first call only."""
     foods = load_foods()
-    foods_by_name: dict[str, Food] = {}
+    foods_by_name = {
+        name.casefold(): food
+        for food in foods
+        if food.dataset is Dataset.EVERYDAY
+        for name in (food.name, *food.aliases)
+    }
+    everyday_names = list(foods_by_name)
     for food in sorted(foods, key=lambda food: list(Dataset).index(food.dataset)):
         foods_by_name.setdefault(food.name.casefold(), food)
     index = SearchIndex(document for food in foods for document in build_documents(food))
     clear_segment_caches()
-    everyday_names = [
-        name
-        for food in foods
-        if food.dataset is Dataset.EVERYDAY
-        for name in (food.name, *food.aliases)
-    ]
     known_stems = [*index.get_words(), *map(stem_word, vocabulary.FILLERS)]
     return Lexicon(
         foods_by_name=foods_by_name,
@@ -79,8 +82,7 @@ def _find_protected_names(names: Sequence[str]) -> Iterator[tuple[str, ...]]:
     for name in names:
         tokens = classify_words(replace_synonyms(split_words(name)), no_names)
         kinds = [token.kind for token in tokens]
-        has_keyword = not set(kinds) <= {Kind.NOUN, Kind.MODIFIER}
+        is_plain = set(kinds) <= {Kind.NOUN, Kind.MODIFIER} and kinds[-1] is Kind.NOUN
         is_quantified = kinds[0] is Kind.UNIT and "of" in (token.text for token in tokens)
-        is_single_keyword = len(tokens) == 1 and kinds[0] is not Kind.FILLER and has_keyword
-        if (has_keyword or Kind.NOUN not in kinds) and not is_quantified and not is_single_keyword:
+        if len(tokens) > 1 and not is_plain and not is_quantified:
             yield stem_name(name)

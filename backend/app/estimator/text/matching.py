@@ -20,17 +20,32 @@ from app.estimator.text.tokens import Kind, Token
 from app.estimator.text.words import stem_words
 
 NOUN_WEIGHT = 1.0
-STRONG_MODIFIER_WEIGHT = 1.0
+STRONG_MODIFIER_WEIGHT = 1.2
 WEAK_MODIFIER_WEIGHT = 0.3
 HEAD_WEIGHT = 0.8
 PAIR_WEIGHT = 0.15
-MIN_SCORE = 0.1
-MIN_COMMON_WORD_SCORE = 1.1
+CONNECTED_PAIR_WEIGHT = 0.45
+MIN_SCORE = -0.3
+MIN_COMMON_WORD_SCORE = 1.12
 MAX_JOINED_PHRASES = 5
-JOIN_BONUSES = {Link.WITH: 0.2, Link.FROM: 0.6, Link.AND: 0.0, Link.COMMA: -0.2, Link.NOT: 0.0}
+RUN_QUALITY = 0.85
+JOIN_BONUSES = {
+    Link.COMMA: -0.4,
+    Link.AND: -0.3,
+    Link.OR: 0.6,
+    Link.FROM: 0.6,
+    Link.WITH: -0.25,
+    Link.INSIDE: 0.5,
+    Link.NOT: -0.2,
+}
+# "Sandwich with ham" is a ham sandwich, but "bread with banana" is not banana bread.
+DISH_JOIN_BONUS = 0.45
+WEIGHED_JOIN_BONUS = 0.5
 
+_CLASS_STEMS = stem_words(vocabulary.CLASS_WORDS)
 _FLAVOR_STEMS = stem_words(vocabulary.FLAVORS)
 _FILLED_DISH_STEMS = stem_words(vocabulary.FILLED_DISHES)
+_ATTACHING_LINKS = (Link.WITH, Link.INSIDE)
 _FLAVORED_ROLES = (Role.SNACK, Role.DRINK, Role.CONDIMENT)
 
 
@@ -43,8 +58,6 @@ class Mention:
     """The nouns and modifiers that the user wrote for this food."""
     quality: float
     """From 0 to 1: how completely `food` and `words` explain each other."""
-    is_ingredient: bool = False
-    """True for a food in the name of the previous dish: the spinach of a "spinach omelet"."""
 
 
 @dataclass(frozen=True, slots=True)
@@ -57,30 +70,35 @@ class Matches:
 def match_phrases(phrases: Sequence[Phrase], lexicon: Lexicon) -> Matches:
     matches = Matches([], [])
     for span in _choose_spans(_join_fillings(phrases, lexicon), lexicon):
-        _match_span(span, lexicon, matches)
+        span_matches = _match_span(span, lexicon)
+        matches.mentions.extend(span_matches.mentions)
+        matches.unmatched.extend(span_matches.unmatched)
     return matches
 
 
 def build_query(span: Sequence[Phrase]) -> dict[str, float]:
     query: dict[str, float] = {}
-    head_words: Sequence[Token] = ()
+    head_words = span[0].words
     stems: list[str] = []
     is_past_head = False
     for index, phrase in enumerate(span):
-        is_past_head = is_past_head or (index > 0 and phrase.link not in (Link.AND, Link.COMMA))
-        head_words = head_words if is_past_head else phrase.words
+        if index:
+            is_past_head = is_past_head or phrase.link not in (Link.AND, Link.COMMA, Link.OR)
+            head_words = head_words if is_past_head else phrase.words
+            stems.append("and")
         prefix = "no_" if index and phrase.link is Link.NOT else ""
         for word in (*phrase.words, *phrase.remarks):
-            if word.stem not in STOP_STEMS:
-                stems.append(prefix + word.stem)
-                query[stems[-1]] = max(_get_weight(word), query.get(stems[-1], 0))
-    query |= dict.fromkeys(format_pair_terms(stems), PAIR_WEIGHT)
-    query[format_head_term(_find_head(head_words).stem)] = HEAD_WEIGHT
+            stems.append(word.stem if word.stem in STOP_STEMS else prefix + word.stem)
+            query[stems[-1]] = max(_get_weight(word), query.get(stems[-1], 0))
+    for term in format_pair_terms(stems):
+        query[term] = CONNECTED_PAIR_WEIGHT if "&" in term else PAIR_WEIGHT
+    for head in (_find_head(head_words), head_words[-1]):
+        query[format_head_term(head.stem)] = HEAD_WEIGHT
     return query
 
 
 def _get_weight(word: Token) -> float:
-    if word.kind is Kind.NOUN:
+    if word.kind is Kind.NOUN or (word.kind is Kind.UNIT and word.text in vocabulary.NAMING_UNITS):
         return NOUN_WEIGHT
     return STRONG_MODIFIER_WEIGHT if word.stem in STRONG_STEMS else WEAK_MODIFIER_WEIGHT
 
@@ -143,43 +161,61 @@ def _choose_spans(phrases: Sequence[Phrase], lexicon: Lexicon) -> list[Sequence[
             match = _find_match(span, lexicon)
             if match or len(span) == 1:
                 score = max(match.score - HEAD_WEIGHT, 0) if match else 0
-                score += sum(JOIN_BONUSES[phrase.link] for phrase in span[1:])
+                score += _compute_join_bonus(span, match) if match else 0
                 options.append((best[start][0] + score, [*best[start][1], span]))
         best.append(max(options, key=lambda option: option[0]))
     return best[-1][1]
 
 
+def _compute_join_bonus(span: Sequence[Phrase], match: Match) -> float:
+    is_dish = match.document.food.group.role is Role.DISH and span[0].nouns[-1].text != "salad"
+    total = 0.0
+    link = Link.STOP
+    for phrase in span[1:]:
+        is_continued = link in _ATTACHING_LINKS and phrase.link in (Link.AND, Link.COMMA)
+        link = link if is_continued else phrase.link
+        total += JOIN_BONUSES[link]
+        if link in _ATTACHING_LINKS:
+            total += DISH_JOIN_BONUS if is_dish else 0
+            total += WEIGHED_JOIN_BONUS if span[0].quantity.measure else 0
+    return total
+
+
 def _can_join(first: Phrase, second: Phrase) -> bool:
     if second.link is Link.STOP or second.quantity.has_amount or first.link is Link.NOT:
         return False
-    return second.link in (Link.WITH, Link.FROM) or not second.quantity.is_stated
+    return second.link in (*_ATTACHING_LINKS, Link.FROM) or not second.quantity.is_stated
 
 
-def _match_span(span: Sequence[Phrase], lexicon: Lexicon, matches: Matches) -> None:
+def _match_span(span: Sequence[Phrase], lexicon: Lexicon) -> Matches:
     first = span[0]
+    is_eaten = first.link not in (Link.NOT, Link.FROM)
     match = _find_match(span, lexicon)
     if match is None:
-        if first.link not in (Link.NOT, Link.FROM) and _may_be_food(first, lexicon):
-            matches.unmatched.append(first.words)
-        return
+        return Matches([], [first.words] if is_eaten and _may_be_food(first, lexicon) else [])
     words = tuple(word for phrase in span for word in (*phrase.words, *phrase.remarks))
-    mention = Mention(match.document.food, first.link, first.quantity, words, 0)
     others = [
         other for run in _find_unexplained_runs(span, match) for other in _match_run(run, lexicon)
     ]
     explained = {word for other in others for word in other.words}
-    query = build_query(span)
-    mention = replace(mention, quality=_rate_match(match, query, words, explained, lexicon))
-    matches.mentions.extend(_arrange(mention, others, match))
-    unknown = [
-        word
-        for word in words
-        if word.kind is Kind.NOUN
+    quality = _rate_match(
+        match, build_query(span), [word for word in words if word not in explained]
+    )
+    mention = Mention(match.document.food, first.link, first.quantity, words, quality)
+    matches = _arrange(mention, others, match)
+    unknown = [word for word in words if _is_unknown(word, lexicon)]
+    if unknown and is_eaten:
+        matches.unmatched.append(unknown)
+    return matches
+
+
+def _is_unknown(word: Token, lexicon: Lexicon) -> bool:
+    return (
+        word.kind is Kind.NOUN
+        and not word.is_in_name
         and word.stem not in lexicon.index
         and not lexicon.speller.is_english(word.text)
-    ]
-    if unknown and first.link not in (Link.NOT, Link.FROM):
-        matches.unmatched.append(unknown)
+    )
 
 
 def _may_be_food(phrase: Phrase, lexicon: Lexicon) -> bool:
@@ -189,13 +225,11 @@ def _may_be_food(phrase: Phrase, lexicon: Lexicon) -> bool:
 
 
 def _find_unexplained_runs(span: Sequence[Phrase], match: Match) -> Iterator[list[Token]]:
-    is_flavored = match.document.food.group.role in _FLAVORED_ROLES
     for phrase in span:
         if phrase.link is not Link.NOT or phrase is span[0]:
             for is_explained, run in groupby(phrase.words, lambda word: match.has_term(word.stem)):
-                words = [word for word in run if not (is_flavored and word.stem in _FLAVOR_STEMS)]
                 if not is_explained:
-                    yield words
+                    yield list(run)
 
 
 def _match_run(words: Sequence[Token], lexicon: Lexicon) -> list[Mention]:
@@ -208,41 +242,71 @@ def _match_run(words: Sequence[Token], lexicon: Lexicon) -> list[Mention]:
     if not match.document.penalties.keys() <= {word.stem for word in words}:
         return []
     own_words = tuple(word for word in words if word.stem in match.document.penalties)
-    mentions = [Mention(match.document.food, Link.AND, Quantity(), own_words, 0.85)]
+    mentions = [Mention(match.document.food, Link.AND, Quantity(), own_words, RUN_QUALITY)]
     for is_own, run in groupby(words, own_words.__contains__):
         mentions += [] if is_own else _match_run(list(run), lexicon)
     return sorted(mentions, key=lambda mention: mention.words[0].start)
 
 
-def _arrange(mention: Mention, others: Sequence[Mention], match: Match) -> list[Mention]:
-    """Order the foods of one span: a dish precedes its ingredients; a list keeps its order."""
-    if not others or mention.link is Link.NOT:
-        return [mention, *(replace(other, link=Link.NOT) for other in others)]
-    start = min(word.start for word in mention.words if match.has_term(word.stem))
-    is_dish = mention.food.group.role is Role.DISH or any(
-        word.stem in _FILLED_DISH_STEMS or word.text == "salad" for word in mention.words
+def _arrange(mention: Mention, others: Sequence[Mention], match: Match) -> Matches:
+    """Decide what the further foods of one span are: flavors, ingredients or a list."""
+    if mention.link is Link.NOT:
+        return Matches([mention, *(replace(other, link=Link.NOT) for other in others)], [])
+    own_words = [word for word in mention.words if match.has_term(word.stem)]
+    others = [other for other in others if not _is_descriptive(other, mention, own_words)]
+    if not others:
+        return Matches([mention], [])
+    if mention.food.group.role is Role.DISH or own_words[-1].stem in _FILLED_DISH_STEMS:
+        parts = [
+            replace(other, link=Link.INSIDE) if other.food.group.role is not Role.DRINK else other
+            for other in others
+        ]
+        return Matches([mention, *parts], [])
+    listed = sorted(
+        [replace(mention, words=tuple(own_words)), *others], key=lambda food: food.words[0].start
     )
-    before = [other for other in others if other.words[0].start < start]
-    after = [other for other in others if other not in before]
-    if is_dish or mention.quantity.unit or mention.quantity.measure:
-        ingredients = [replace(other, link=Link.WITH, is_ingredient=True) for other in others]
-        return [mention, *ingredients]
-    if not before:
-        return [mention, *after]
-    # In "2 eggs toast", the quantity and the link belong to the first food.
-    first = replace(before[0], link=mention.link, quantity=mention.quantity)
-    return [first, *before[1:], replace(mention, link=Link.AND, quantity=Quantity()), *after]
+    first, *rest = listed
+    quantity = mention.quantity
+    if quantity.unit or quantity.measure:
+        # "1 cup kombucha cranberry" is one product, whichever word comes last.
+        if first.food.group.role in _FLAVORED_ROLES and _is_flavor(own_words):
+            return Matches([replace(first, link=mention.link, quantity=quantity)], [])
+    elif not quantity.is_stated or first.words[-1].text.endswith("s"):
+        rest = [replace(other, link=Link.AND, quantity=Quantity()) for other in rest]
+        return Matches([replace(first, link=mention.link, quantity=quantity), *rest], [])
+    return Matches([mention], [other.words for other in others])
 
 
-def _rate_match(
-    match: Match, query: Query, words: Sequence[Token], explained: set[Token], lexicon: Lexicon
-) -> float:
+def _is_descriptive(other: Mention, mention: Mention, own_words: Sequence[Token]) -> bool:
+    """Return whether `other` only describes `mention`: "lemon" of a risotto, "nut" of a bar."""
+    role = mention.food.group.role
+    is_before = other.words[0].start < own_words[-1].start
+    if other.food is mention.food:
+        return True
+    if _is_flavor(other.words) and (is_before or mention.quantity.has_amount):
+        is_seasoning = other.food.group.name in ("citrus", "seasoning", "dressing")
+        if (
+            role in _FLAVORED_ROLES
+            or is_seasoning
+            or (mention.quantity.has_amount
+            and role is not Role.DISH)
+        ):
+            return True
+    is_class = len(other.words) == 1 and other.words[0].stem in _CLASS_STEMS
+    if role is Role.DISH:
+        return is_class and other.food.group.role is not Role.FILLING
+    return is_class and (mention.quantity.is_stated or other.food.group is mention.food.group)
+
+
+def _is_flavor(words: Sequence[Token]) -> bool:
+    return all(word.stem in _FLAVOR_STEMS for word in words if word.kind is Kind.NOUN)
+
+
+def _rate_match(match: Match, query: Query, words: Sequence[Token]) -> float:
     weights = [
         (_get_weight(word), match.has_term(word.stem) or match.has_term(f"no_{word.stem}"))
         for word in words
-        if word not in explained
-        and word.stem not in STOP_STEMS
-        and (word.kind is Kind.NOUN or word.stem in STRONG_STEMS)
+        if word.stem not in STOP_STEMS and (word.kind is Kind.NOUN or word.stem in STRONG_STEMS)
     ]
     matched_weight = sum(weight for weight, is_matched in weights if is_matched)
     missed_weight = sum(weight for weight, is_matched in weights if not is_matched)

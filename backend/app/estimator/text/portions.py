@@ -6,6 +6,7 @@ from enum import Enum, auto
 from app.estimator.catalog.food import Food, Portion, Role
 from app.estimator.text import vocabulary
 from app.estimator.text.matching import Mention
+from app.estimator.text.tokens import Kind
 from app.estimator.text.units import find_unit_grams, is_bulk_unit, split_size
 from app.estimator.text.words import stem_word
 
@@ -13,6 +14,9 @@ MIN_SINGLE_ITEM_GRAMS = 10
 MAX_PLURAL_ITEM_KCAL = 220
 MIN_COUNT_READ_AS_GRAMS = 50
 SIDE_PORTION_FACTOR = 0.5
+
+
+_PRODUCT_SIZES = ("mini", "fun size", "king size", "personal", "footlong", "6 inch")
 
 
 class Basis(Enum):
@@ -39,6 +43,11 @@ class Serving:
     def scale(self, factor: float) -> "Serving":
         return replace(self, amount=self.amount * factor)
 
+    def round_amount(self) -> "Serving":
+        """Round an inferred amount to one that a person would say."""
+        step = 0.25 if self.amount < 1 else 0.5 if self.amount < 2 else 1
+        return replace(self, amount=max(round(self.amount / step), 1) * step)
+
 
 def build_serving(food: Food, portion: Portion, basis: Basis) -> Serving:
     return Serving(portion.amount, portion.unit, food.get_grams(portion) / portion.amount, basis)
@@ -59,9 +68,9 @@ def resolve_serving(mention: Mention, host: Food | None = None) -> Serving:
         or (quantity.has_article and not quantity.vague_factor)
     ):
         return _resolve_items(mention, count, host)
-    serving = _resolve_addition(food, host) if host else _resolve_unstated(mention)
+    serving = resolve_addition(food, host) if host else _resolve_unstated(mention)
     if quantity.vague_factor:
-        return replace(serving, basis=Basis.VAGUE).scale(quantity.vague_factor)
+        return replace(serving, basis=Basis.VAGUE).scale(quantity.vague_factor).round_amount()
     return serving
 
 
@@ -79,7 +88,7 @@ def _find_named_unit(mention: Mention) -> str | None:
     food, quantity = mention.food, mention.quantity
     units = {stem_word(unit): unit for unit in food.portions}
     for word in reversed(mention.words):
-        is_trailing_unit = word.text in vocabulary.UNITS and not word.is_in_name
+        is_trailing_unit = word.kind is Kind.UNIT
         if word.stem in units and (quantity.is_stated or is_trailing_unit or word.text == "whole"):
             is_whole_grain = word.text == "whole" and word is not mention.words[0]
             if not is_whole_grain:
@@ -88,21 +97,30 @@ def _find_named_unit(mention: Mention) -> str | None:
 
 
 def _resolve_unit(food: Food, unit: str, size: str | None) -> Serving | None:
-    sized_unit = f"{size} {unit}" if size else unit
-    if size and sized_unit not in food.portions:
-        is_whole_portion = unit in ("serving", "order", "cup", "glass", "piece") or (
-            stem_word(unit) in map(stem_word, food.name.lower().split())
-        )
-        if is_whole_portion and size in food.portions:
-            sized_unit = size
-        elif size == "medium" or size not in vocabulary.SIZES or unit == "cup":
-            sized_unit = unit
+    sized_unit = _choose_sized_unit(food, unit, size) if size else unit
     grams = find_unit_grams(food, sized_unit)
     if grams is None:
         return None
     is_known = unit in food.portions or unit in vocabulary.VOLUME_UNITS
     is_approximate = not is_known or unit in vocabulary.APPROXIMATE_UNITS or unit == "serving"
     return Serving(1, sized_unit, grams, Basis.APPROXIMATE if is_approximate else Basis.COUNTED)
+
+
+def _choose_sized_unit(food: Food, unit: str, size: str) -> str:
+    """Choose between `large slice`, `large` (a large order of fries) and `slice`."""
+    sized_unit = f"{size} {unit}"
+    if sized_unit in food.portions or sized_unit in food.group.portions:
+        return sized_unit
+    is_food_name = stem_word(unit) in map(stem_word, food.name.lower().split())
+    is_whole_portion = is_food_name or unit in ("serving", "order", "cup", "glass")
+    if size in _PRODUCT_SIZES and unit not in ("slice", "container"):
+        is_whole_portion = True
+    if is_whole_portion and size in food.portions:
+        return size
+    if is_whole_portion and size in food.group.portions and size in _PRODUCT_SIZES:
+        return size
+    is_neutral = size == "medium" or size not in vocabulary.SIZES or unit in ("cup", "container")
+    return unit if is_neutral else sized_unit
 
 
 def _resolve_items(mention: Mention, count: float, host: Food | None) -> Serving:
@@ -116,7 +134,7 @@ def _resolve_items(mention: Mention, count: float, host: Food | None) -> Serving
     if item_unit:
         return (_resolve_unit(food, item_unit, size) or _resolve_unstated(mention)).scale(count)
     basis = Basis.APPROXIMATE if size else Basis.TYPICAL
-    serving = _resolve_addition(food, host) if host and count == 1 else None
+    serving = resolve_addition(food, host) if host and count == 1 else None
     serving = serving or build_serving(food, food.default, basis)
     if size in food.group.portions and food.group.role is Role.DRINK:
         return Serving(count, size, food.group.portions[size], basis)
@@ -158,19 +176,17 @@ def _resolve_unstated(mention: Mention) -> Serving:
     return serving
 
 
-def _resolve_addition(food: Food, host: Food) -> Serving:
+def resolve_addition(food: Food, host: Food) -> Serving:
     if food.group.name in host.group.additions:
         grams = host.group.additions[food.group.name]
         unit = "cup" if grams > 100 else "tbsp" if grams > 12 else "tsp"
         unit_grams = find_unit_grams(food, unit) or grams
-        return Serving(
-            max(round(4 * grams / unit_grams) / 4, 0.25), unit, unit_grams, Basis.TYPICAL
-        )
+        return Serving(grams / unit_grams, unit, unit_grams, Basis.TYPICAL).round_amount()
     if food.addition:
         return build_serving(food, food.addition, Basis.TYPICAL)
     serving = build_serving(food, food.default, Basis.TYPICAL)
     is_filling = food.group.role is Role.FILLING and host.group.role is Role.DISH
-    return serving.scale(SIDE_PORTION_FACTOR) if is_filling else serving
+    return serving.scale(SIDE_PORTION_FACTOR).round_amount() if is_filling else serving
 
 
 def _is_plural(mention: Mention) -> bool:

@@ -32,8 +32,12 @@ class Quantity:
 
     def merge(self, later: "Quantity") -> "Quantity":
         """Complete this quantity with a later remark, whose measure is the total weight."""
+        if self.measure:
+            return self
         if later.measure:
-            return self if self.measure else replace(later, unit=self.unit)
+            return replace(later, unit=self.unit)
+        if self.count is not None and later.count is not None:
+            return self
         return Quantity(
             count=later.count if self.count is None else self.count,
             size=self.size or later.size,
@@ -54,7 +58,7 @@ def combine_numbers(tokens: Sequence[Token]) -> list[Token]:
             combined.append(token)
             continue
         start = len(combined)
-        while start and combined[start - 1].text in ("a", "an", "and", "to", "of"):
+        while start and combined[start - 1].text in ("a", "an", "and", "to", "or", "of"):
             start -= 1
         value = None
         if start and combined[start - 1].kind is Kind.NUMBER:
@@ -70,7 +74,7 @@ def combine_numbers(tokens: Sequence[Token]) -> list[Token]:
 def _combine_pair(first: float, between: list[str], second: Token) -> float | None:
     if "and" in between and second.value < 1:
         return first + second.value
-    if between in (["to"], ["and"]) and first < second.value:  # "or" is an "and" connector
+    if between in (["to"], ["or"]) and first < second.value:
         return (first + second.value) / 2
     if second.kind is Kind.MULTIPLIER:
         return first * second.value
@@ -88,6 +92,8 @@ def parse_quantity(tokens: Sequence[Token]) -> Quantity:
     for token in tokens:
         match token.kind:
             case Kind.NUMBER:
+                if quantity.unit in vocabulary.CONTAINER_UNITS and token.value > 1:
+                    quantity = replace(quantity, unit=None)  # "a pack of two bars"
                 numbers.append(token.value)
             case Kind.ARTICLE:
                 quantity = replace(quantity, has_article=True)
@@ -103,7 +109,8 @@ def parse_quantity(tokens: Sequence[Token]) -> Quantity:
                     measure = Portion(numbers.pop() if numbers else 1, token.text)
                     quantity = replace(quantity, measure=quantity.measure or measure)
             case Kind.UNIT:
-                quantity = replace(quantity, unit=quantity.unit or token.text)
+                if quantity.unit in (None, "serving"):
+                    quantity = replace(quantity, unit=token.text)
     if not numbers:
         return quantity
     # "2 x 6 piece nuggets" multiplies; a third number is a remark.

@@ -1,6 +1,5 @@
 """Foods to offer beside an estimate: alternatives to each food, and likely omissions."""
 
-from collections.abc import Iterator
 from functools import lru_cache
 
 from app.estimator.catalog.food import Dataset, Food, Role
@@ -8,12 +7,14 @@ from app.estimator.text import vocabulary
 from app.estimator.text.composition import Item, Meal
 from app.estimator.text.documents import format_head_term
 from app.estimator.text.lexicon import Lexicon
-from app.estimator.text.portions import Basis
+from app.estimator.text.portions import Basis, resolve_addition
 from app.estimator.text.tokens import MODIFIER_STEMS
 from app.estimator.text.words import stem_name
 
 MAX_ALTERNATIVES = 4
 MAX_SUGGESTIONS = 2
+MIN_SUGGESTION_KCAL = 20
+MIN_SUGGESTION_SHARE = 0.12
 CANDIDATE_COUNT = 60
 
 
@@ -36,18 +37,25 @@ def find_alternatives(name: str, group_name: str, lexicon: Lexicon) -> tuple[str
 
 
 def suggest_foods(meal: Meal, settled_names: set[str], lexicon: Lexicon) -> tuple[str, ...]:
-    """Return the first accompaniment of each food that the description leaves open."""
+    """Return the first accompaniment of each food, if the description leaves it open."""
     present = [*(item.food for item in meal.items), *meal.excluded]
-    has_condiment = any(food.group.role is Role.CONDIMENT for food in present)
-    groups = {food.group for food in present}
-    names = dict.fromkeys(
-        food.name
-        for item in meal.items
-        if item.food.name not in settled_names and _is_left_open(item, meal)
-        for food in _get_first_accompaniment(item.food, lexicon)
-        if food.group not in groups and not (has_condiment and food.group.role is Role.CONDIMENT)
+    min_kcal = max(
+        MIN_SUGGESTION_KCAL, MIN_SUGGESTION_SHARE * sum(item.kcal for item in meal.items)
     )
-    return tuple(names)[:MAX_SUGGESTIONS]
+    names = []
+    for item in meal.items:
+        if item.food.accompaniments and item.food.name not in settled_names:
+            food = lexicon.get_food(item.food.accompaniments[0])
+            is_material = food.get_kcal(resolve_addition(food, item.food).grams) >= min_kcal
+            is_mentioned = any(_is_substitute(other, food) for other in present)
+            if is_material and not is_mentioned and _is_left_open(item, meal):
+                names.append(food.name)
+    return tuple(dict.fromkeys(names))[:MAX_SUGGESTIONS]
+
+
+def _is_substitute(food: Food, accompaniment: Food) -> bool:
+    roles = {food.group.role, accompaniment.group.role}
+    return food.group is accompaniment.group or roles == {Role.CONDIMENT}
 
 
 def _is_left_open(item: Item, meal: Meal) -> bool:
@@ -58,7 +66,3 @@ def _is_left_open(item: Item, meal: Meal) -> bool:
         or any(word.text in vocabulary.PLAIN_WORDS for word in item.mention.words)
         or any(other.host is item.food for other in meal.items)
     )
-
-
-def _get_first_accompaniment(food: Food, lexicon: Lexicon) -> Iterator[Food]:
-    return map(lexicon.get_food, food.accompaniments[:1])

@@ -46,7 +46,9 @@ class Token:
         return stem_word(self.text)
 
 
-MODIFIER_STEMS = stem_words(vocabulary.WEAK_MODIFIERS | vocabulary.STRONG_MODIFIERS)
+_FILLERS = vocabulary.FILLERS | vocabulary.IGNORED_UNITS
+_MODIFIERS = vocabulary.WEAK_MODIFIERS | vocabulary.STRONG_MODIFIERS
+MODIFIER_STEMS = stem_words(_MODIFIERS)
 
 _KEYWORDS = build_phrase_table(
     {unit: (Kind.UNIT, unit) for unit in vocabulary.UNITS}
@@ -99,7 +101,7 @@ def classify_words(words: Sequence[Word], food_names: PhraseTable[bool]) -> list
 
 def _classify_name(words: Sequence[Word]) -> Iterator[Token]:
     for index, word in enumerate(words):
-        is_modifier = index < len(words) - 1 and stem_word(word.text) in MODIFIER_STEMS
+        is_modifier = index < len(words) - 1 and word.text in _MODIFIERS
         yield Token(Kind.MODIFIER if is_modifier else Kind.NOUN, *word, is_in_name=True)
 
 
@@ -113,8 +115,12 @@ def _classify_word(word: Word) -> Token:
         return Token(Kind.ARTICLE, *word)
     if word.text == "x":
         return Token(Kind.TIMES, *word)
-    if word.text in vocabulary.FILLERS or word.text in vocabulary.IGNORED_UNITS:
-        return Token(Kind.FILLER, *word)
-    if stem_word(word.text) in MODIFIER_STEMS or word.text.endswith("%"):
+    if word.text in _MODIFIERS or word.text.endswith("%"):
         return Token(Kind.MODIFIER, *word)
+    if word.text in _FILLERS or (
+        word.text[:-1] in _FILLERS
+        and word.text not in vocabulary.PLURAL_ONLY_WORDS
+        and word.text[-1] == "s"
+    ):
+        return Token(Kind.FILLER, *word)
     return Token(Kind.NOUN if word.text.isalpha() else Kind.FILLER, *word)

@@ -47,6 +47,12 @@ def find_unit_grams(food: Food, unit: str) -> float | None:
     if unit in ("serving", "order"):
         return food.portions.get("serving", food.default_grams)
     size, base_unit = split_size(unit)
+    if (
+        unit in food.group.portions
+        and (size not in ("small", "medium", "large") or base_unit)
+        and size
+    ):
+        return food.group.portions[unit]
     if size and base_unit:
         grams = find_unit_grams(food, base_unit)
         return grams and grams * vocabulary.SIZES[size]

@@ -15,6 +15,8 @@ NEUTRAL_WORDS: frozenset[str] = frozenset(_words["neutral_words"])
 CLASS_NAMES: frozenset[str] = frozenset(_words["class_names"])
 FLAVORS: frozenset[str] = frozenset(_words["flavors"])
 FILLED_DISHES: frozenset[str] = frozenset(_words["filled_dishes"])
+PLURAL_ONLY_WORDS: frozenset[str] = frozenset(_words["plural_only_words"])
+CLASS_WORDS: frozenset[str] = frozenset(_words["class_words"])
 PLAIN_WORDS: frozenset[str] = frozenset(_words["plain_words"])
 PROPER_WORDS: frozenset[str] = frozenset(_words["proper_words"])
 CONNECTORS: Mapping[str, list[str]] = _words["connectors"]
@@ -23,6 +25,7 @@ EMOJI: Mapping[str, str] = _words["emoji"]
 
 ARTICLES: frozenset[str] = frozenset(_quantities["articles"])
 COUNT_UNITS: frozenset[str] = frozenset(_quantities["count_units"])
+NAMING_UNITS: frozenset[str] = frozenset(_quantities["naming_units"])
 CONTAINER_UNITS: frozenset[str] = frozenset(_quantities["container_units"])
 IGNORED_UNITS: frozenset[str] = frozenset(_quantities["ignored_units"])
 NUMBERS: Mapping[str, float] = _quantities["numbers"]

@@ -20,15 +20,16 @@ _WORD_PATTERN = re.compile(
     | \bw/o\b | \bw/
     | [^\W\d_¼-¾⅐-⅞]+(?:['’][^\W\d_]+)*
     | (?P<range>(?<=\d)\ ?[-–]\ ?(?=\d))
-    | (?P<separator>\ [-–]\ | [—()\[\]•|])
+    | (?P<separator>\ [-–]\ | [—•|])
     | (?P<line>\n)
-    | [,.;:!?&+/×"] | [\u2615\U0001F300-\U0001FAFF]
+    | [,.;:!?&+/×"()\[\]] | [\u2615\U0001F300-\U0001FAFF]
     """,
     re.VERBOSE | re.IGNORECASE,
 )
 _GROUP_TEXTS = {"time": "", "range": "to", "separator": ",", "line": ";"}
-_SYMBOL_TEXTS = {'"': "inch", "w/": "with"}
+_SYMBOL_TEXTS = {'"': "inch", "w/": "with", "[": "(", "]": ")"}
 _IGNORED_CHARACTERS = re.compile(r"[\u0300-\u036f'’ ]")
+_DERIVED_WORD = re.compile(r"(ed|ing|er|al|ful|....ly)$")
 _stemmer = Stemmer.Stemmer("english", 0)
 
 
@@ -42,9 +43,11 @@ class Word(NamedTuple):
 
 @lru_cache(maxsize=32_768)
 def stem_word(word: str) -> str:
-    """Stem `word` unless it is a participle: "fried" is not "fries", nor "icing" "ice"."""
+    """Merge singular and plural, but keep derived words apart: "fried" is not "fries"."""
+    if word in vocabulary.PLURAL_ONLY_WORDS:
+        return word
     singular = word.removesuffix("s")
-    return singular if singular.endswith(("ed", "ing")) else str(_stemmer.stemWord(word))
+    return singular if _DERIVED_WORD.search(singular) else str(_stemmer.stemWord(word))
 
 
 def split_words(text: str) -> list[Word]:
