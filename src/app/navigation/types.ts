@@ -1,5 +1,6 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { StackScreenProps } from '@react-navigation/stack';
+import type { MealPlacement } from '../../store/mealActions';
 
 export type TabParamList = {
   Today: undefined;
@@ -16,7 +17,13 @@ export type RootStackParamList = {
   Guides: undefined;
   Sources: undefined;
   Settings: undefined;
-  AddMeal: { localDate?: string; slot?: 'breakfast' | 'lunch' | 'dinner' | 'snack' } | undefined;
+  AddMeal: Partial<MealPlacement> | undefined;
+  TypeMeal: Partial<MealPlacement> | undefined;
+  Capture: Partial<MealPlacement> | undefined;
+  /** With `mealId`, gives numbers to that failed or rejected meal instead of creating one. */
+  ManualMeal: (Partial<MealPlacement> & { name?: string; mealId?: string }) | undefined;
+  MealDetail: { mealId: string };
+  EditFood: { mealId: string; foodId: string };
 };
 
 export type ScreenProps<RouteName extends keyof RootStackParamList> = StackScreenProps<
