@@ -5,6 +5,7 @@ from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
 from fastapi import FastAPI
+from fastapi.staticfiles import StaticFiles
 from starlette.middleware.body_limit import RequestBodyLimitMiddleware
 
 from app.core.body_limits import MAX_JSON_BODY_BYTES, BodyLimitMessageMiddleware
@@ -30,6 +31,7 @@ def create_app(settings: Settings, integrations: Integrations) -> FastAPI:
 
     app = FastAPI(title=API_TITLE, version=API_VERSION, lifespan=hold_runtime, openapi_url=None)
     app.include_router(api_router)
+    app.mount("/static", StaticFiles(packages=[("app", "static")]))
     add_error_handlers(app)
     # The middleware added last runs first.
     app.add_middleware(RequestBodyLimitMiddleware, max_body_size=MAX_JSON_BODY_BYTES)

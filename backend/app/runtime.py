@@ -1,7 +1,7 @@
 """The connections and integrations that one API or worker process holds."""
 
 import json
-from collections.abc import AsyncIterator
+from collections.abc import AsyncIterator, Mapping
 from contextlib import asynccontextmanager
 from dataclasses import dataclass
 
@@ -16,6 +16,8 @@ from app.core.rate_limits import RateLimiter
 from app.core.settings import Settings
 from app.integrations.mail import Mailer
 from app.integrations.media_storage import MediaStorage
+from app.integrations.purchases import PurchaseVerifier, Store
+from app.integrations.push import PushPlatform, PushSender
 
 REDIS_TIMEOUT_SECONDS = 2
 
@@ -25,6 +27,8 @@ class Integrations:
     """External services. Each entry point passes its own implementations."""
 
     mailer: Mailer
+    purchase_verifiers: Mapping[Store, PurchaseVerifier]
+    push_senders: Mapping[PushPlatform, PushSender]
 
 
 @dataclass(frozen=True)

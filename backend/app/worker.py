@@ -23,13 +23,22 @@ from app.estimator.photo import PhotoEstimator
 from app.estimator.text import load_catalog
 from app.production import create_integrations
 from app.runtime import Integrations, Runtime, open_runtime
-from app.services import account_deletion, estimate_sweep, estimation, photos, sessions
+from app.services import (
+    account_deletion,
+    estimate_sweep,
+    estimation,
+    photos,
+    push,
+    sessions,
+    subscription_checks,
+)
 from app.services.sign_in_codes import purge_expired_codes
 
 JobContext = dict[Any, Any]
 """The runtime and the photo estimator. arq's types require the parameter name `ctx`."""
 
 JOB_TIMEOUT_SECONDS = 15
+SUBSCRIPTION_CHECK_TIMEOUT_SECONDS = 55
 POLL_DELAY_SECONDS = 0.02
 CONCURRENT_JOB_COUNTS: dict[QueueName, int] = {"default": 10, "photos": 2}
 """Photos have their own queue, so that their backlog never delays a text estimate."""
@@ -47,6 +56,14 @@ async def estimate_foods(ctx: JobContext, user_id: str, meal_id: str, _revision:
     """`_revision` only distinguishes this job's id from that of a job that is finishing."""
     with suppress(NotFoundError, UnauthorizedError):
         await estimation.estimate_pending_foods(ctx["runtime"], UUID(user_id), UUID(meal_id))
+
+
+async def notify_estimate_finished(ctx: JobContext, user_id: str, meal_id: str) -> None:
+    await push.notify_estimate_finished(ctx["runtime"], UUID(user_id), UUID(meal_id))
+
+
+async def check_subscriptions(ctx: JobContext) -> None:
+    await subscription_checks.check_due_subscriptions(ctx["runtime"])
 
 
 async def sweep_estimates(ctx: JobContext) -> None:
@@ -67,6 +84,11 @@ def create_schedules(key_prefix: str) -> list[CronJob]:
     return [
         cron(sweep_estimates, name=f"{key_prefix}:sweep", second=set(range(0, 60, 10))),
         cron(purge_expired_data, name=f"{key_prefix}:purge", minute=set(range(0, 60, 10))),
+        cron(
+            check_subscriptions,
+            name=f"{key_prefix}:subscriptions",
+            timeout=SUBSCRIPTION_CHECK_TIMEOUT_SECONDS,
+        ),
     ]
 
 
@@ -79,7 +101,7 @@ def create_queue_worker(queue_name: QueueName, ctx: JobContext) -> Worker:
         retry_on_error=[RedisConnectionError],
     )
     return Worker(
-        functions=[func(estimate_meal), func(estimate_foods)],
+        functions=[func(estimate_meal), func(estimate_foods), func(notify_estimate_finished)],
         cron_jobs=create_schedules(settings.redis_key_prefix) if queue_name == "default" else None,
         queue_name=get_queue_key(settings.redis_key_prefix, queue_name),
         redis_pool=ArqRedis(

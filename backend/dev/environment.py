@@ -43,6 +43,8 @@ async def create_settings(name_suffix: str = "", public_url: str = "http://local
         public_url=public_url,
         media_directory=DATA_DIRECTORY / database_name,
         sign_in_requests_per_ip="10000/hour",
+        operator_name="Example Operator Ltd",
+        support_email="support@example.com",
     )
 
 

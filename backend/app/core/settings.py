@@ -3,14 +3,14 @@
 from pathlib import Path
 from typing import Literal
 
-from pydantic import Field, SecretStr
+from pydantic import BaseModel, EmailStr, Field, FilePath, SecretStr
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 
 class DatabaseSettings(BaseSettings):
     """The subset that migrations need."""
 
-    model_config = SettingsConfigDict(hide_input_in_errors=True)
+    model_config = SettingsConfigDict(hide_input_in_errors=True, env_nested_delimiter="__")
 
     database_url: str
 
@@ -24,6 +24,21 @@ class Settings(DatabaseSettings):
     media_directory: Path
     photo_model_directory: Path | None = None
     sign_in_requests_per_ip: str = "100/hour"
+    operator_name: str = Field(min_length=1)
+    support_email: EmailStr
+
+
+class AppStoreSettings(BaseModel):
+    issuer_id: str
+    key_id: str
+    key_file: FilePath
+
+
+class ApnsSettings(BaseModel):
+    team_id: str
+    key_id: str
+    key_file: FilePath
+    use_sandbox: bool = False
 
 
 class ProductionSettings(Settings):
@@ -36,3 +51,9 @@ class ProductionSettings(Settings):
     smtp_username: str | None = None
     smtp_password: SecretStr | None = None
     mail_sender: str
+    application_id: str = "app.forkful"
+    """The iOS bundle identifier and the Android package name."""
+    app_store: AppStoreSettings | None = None
+    apns: ApnsSettings | None = None
+    google_play_key_file: FilePath | None = None
+    fcm_key_file: FilePath | None = None

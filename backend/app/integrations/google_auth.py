@@ -5,7 +5,7 @@ from collections.abc import AsyncGenerator
 
 import httpx
 import jwt
-from pydantic import BaseModel, SecretStr
+from pydantic import BaseModel, ConfigDict, SecretStr
 
 ASSERTION_LIFETIME_SECONDS = 3600
 REFRESH_MARGIN_SECONDS = 300
@@ -13,6 +13,8 @@ REFRESH_MARGIN_SECONDS = 300
 
 class ServiceAccount(BaseModel):
     """The fields of a service account's JSON key file."""
+
+    model_config = ConfigDict(hide_input_in_errors=True)
 
     project_id: str
     client_email: str

@@ -19,7 +19,6 @@ from app.runtime import Runtime
 from app.services.corrections import load_corrections
 from app.services.estimate_results import apply_estimate, apply_failure, apply_food_estimate
 from app.services.meal_changes import begin_meal_change, commit_meal_change, find_meal
-from app.services.meal_names import refresh_meal_name
 
 logger = structlog.get_logger()
 
@@ -52,6 +51,9 @@ async def estimate_meal(
             apply_failure(user, meal, result)
         await commit_meal_change(db, runtime, user, meal)
         logger.info("meal_estimated", meal_id=str(meal_id), status=meal.status)
+    if meal.text is None:
+        # A separate job, so that a slow push service cannot delay or fail a photo estimate.
+        await runtime.jobs.enqueue("notify_estimate_finished", user_id, meal_id)
 
 
 async def estimate_pending_foods(runtime: Runtime, user_id: UUID, meal_id: UUID) -> None:
@@ -64,7 +66,6 @@ async def estimate_pending_foods(runtime: Runtime, user_id: UUID, meal_id: UUID)
         corrections = await load_corrections(db, user_id)
         for food in pending_foods:
             _reestimate_food(food, corrections)
-        refresh_meal_name(meal)
         await commit_meal_change(db, runtime, user, meal)
 
 

@@ -1,14 +1,5 @@
-<!doctype html>
-<html lang="en">
-  <body style="margin: 0; padding: 32px 16px; background: #f5f7fa; color: #121212; font-family: system-ui, sans-serif">
-    <div style="max-width: 420px; margin: auto; padding: 32px; background: #fff; border-radius: 20px">
-      <p style="margin: 0; color: #007a5c; font-size: 20px; font-style: italic; font-weight: 800">Forkful</p>
-      <p>Your sign-in code:</p>
-      <p style="margin: 0 0 24px; font-size: 40px; font-weight: 800; letter-spacing: 6px">{{ code }}</p>
-      <a href="{{ link }}" style="display: inline-block; padding: 14px 28px; background: #00c896; color: #05261e; border-radius: 99px; font-weight: 700; text-decoration: none">Open Forkful</a>
-      <p style="margin: 24px 0 0; color: #57606f; font-size: 14px">
-        It works once, for {{ lifetime_minutes }} minutes. If you didn't ask for it, you can ignore this email.
-      </p>
-    </div>
-  </body>
-</html>
+{% extends "code_mail.html" %}
+{% block introduction %}Your sign-in code:{% endblock %}
+{% block action %}
+<a href="{{ link }}" style="display: inline-block; padding: 14px 28px; background: #00c896; color: #05261e; border-radius: 99px; font-weight: 700; text-decoration: none">Open Forkful</a>
+{% endblock %}

@@ -1,3 +1,5 @@
+"""Fixtures for local mocks of Apple's and Google's servers."""
+
 from threading import Thread
 
 import httpx

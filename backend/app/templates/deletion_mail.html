@@ -1,0 +1,2 @@
+{% extends "code_mail.html" %}
+{% block introduction %}Enter this code to delete your account and all its data:{% endblock %}
