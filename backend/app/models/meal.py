@@ -49,6 +49,8 @@ class Meal(Base):
     failure_code: Mapped[FailureCode | None] = mapped_column(Text)
     estimate_version: Mapped[int] = mapped_column(default=0)
     """Incremented when the estimator's input changes; a job for an older version is discarded."""
+    was_estimated: Mapped[bool] = mapped_column(default=False)
+    """True from the first successful estimate on, after which its allowance is never released."""
     sweep_count: Mapped[int] = mapped_column(default=0)
     needs_review: Mapped[bool] = mapped_column(default=False)
     confidence: Mapped[float | None]

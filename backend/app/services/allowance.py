@@ -4,7 +4,7 @@ from uuid import UUID
 
 from app.core.errors import SubscriptionRequiredError
 from app.core.rate_limits import RateLimit
-from app.models import User
+from app.models import Meal, User
 from app.runtime import Runtime
 
 FREE_REESTIMATE_LIMIT = 20
@@ -19,8 +19,8 @@ async def reserve_estimate(runtime: Runtime, user: User, meal_id: UUID) -> None:
     await runtime.rate_limiter.consume(ESTIMATE_LIMIT, user.id)
 
 
-def release_estimate(user: User, meal_id: UUID) -> None:
-    if user.free_estimate_meal_id == meal_id:
+def release_estimate(user: User, meal: Meal) -> None:
+    if user.free_estimate_meal_id == meal.id and not meal.was_estimated:
         user.free_estimate_meal_id = None
 
 

@@ -21,6 +21,7 @@ def apply_estimate(meal: Meal, estimate: Estimate) -> None:
     meal.foods = [_create_food(estimated_food) for estimated_food in estimate.foods]
     if not meal.name_edited:
         meal.name = estimate.name
+    meal.was_estimated = True
     meal.confidence = estimate.confidence
     meal.kcal_low = estimate.kcal_low
     meal.kcal_high = estimate.kcal_high
@@ -42,12 +43,12 @@ def apply_estimate(meal: Meal, estimate: Estimate) -> None:
 def apply_failure(user: User, meal: Meal, failure_code: FailureCode) -> None:
     """A meal that already has foods keeps them; otherwise it fails and costs no allowance."""
     meal.failure_code = failure_code
-    if meal.foods:
+    if meal.foods or meal.was_estimated:
         meal.status = "ready"
         meal.needs_review = True
     else:
         meal.status = "failed"
-        release_estimate(user, meal.id)
+        release_estimate(user, meal)
 
 
 def apply_food_estimate(food: Food, estimated_food: EstimatedFood) -> None:

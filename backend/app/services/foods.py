@@ -41,6 +41,7 @@ async def add_food(
         food.has_portion = False
         food.status = "estimating"
     meal.foods.append(food)
+    meal.name = meal.name or food.name
     meal.suggestions = [text for text in meal.suggestions if text != body.resolved_text]
     meal.unmatched_text = [text for text in meal.unmatched_text if text != body.resolved_text]
     await _commit_food_edit(db, runtime, user, meal)
@@ -71,6 +72,7 @@ async def update_food(
     food.is_implausible = False
     if is_renamed:
         food.catalog_name = None
+        refresh_meal_name(meal)
     if body.nutrients:
         food.nutrients = body.nutrients.to_nutrients()
         food.numbers_typed = True
@@ -88,6 +90,7 @@ async def update_food(
 async def remove_food(db: AsyncSession, runtime: Runtime, user_id: UUID, food_id: UUID) -> Meal:
     user, meal, food = await _begin_food_change(db, user_id, food_id)
     meal.foods.remove(food)
+    refresh_meal_name(meal)
     await record_deletion(db, user, "food", food_id)
     await _commit_food_edit(db, runtime, user, meal)
     return meal
@@ -112,5 +115,4 @@ async def _commit_food_edit(db: AsyncSession, runtime: Runtime, user: User, meal
     meal.status = "ready"
     meal.failure_code = None
     mark_foods_edited(meal)
-    refresh_meal_name(meal)
     await commit_meal_change(db, runtime, user, meal)

@@ -13,6 +13,7 @@ from app.schemas.foods import KnownFood
 from app.schemas.meals import ManualEntry, MealUpdate, NewKnownMeal, NewMeal
 from app.services.allowance import release_estimate, reserve_estimate
 from app.services.changes import begin_change, commit_change, record_deletion, require_not_deleted
+from app.services.circle.events import capture_shared_meal, notify_friends
 from app.services.meal_changes import (
     begin_meal_change,
     commit_meal_change,
@@ -81,9 +82,7 @@ async def enter_meal_manually(
 ) -> Meal:
     """Replace the meal's foods with typed numbers. An estimate in progress is discarded."""
     user, meal = await begin_meal_change(db, user_id, meal_id)
-    if not meal.foods:
-        release_estimate(user, meal.id)
-    meal.revision = user.revision
+    release_estimate(user, meal)
     meal.foods.clear()
     await db.flush()
     meal.foods = [_create_known_food(food) for food in body.foods]
@@ -103,12 +102,16 @@ async def enter_meal_manually(
 
 async def delete_meal(db: AsyncSession, runtime: Runtime, user_id: UUID, meal_id: UUID) -> None:
     user = await begin_change(db, user_id)
+    shared_meal = None
     if meal := await find_meal(db, user_id, meal_id):
+        shared_meal = capture_shared_meal(meal, user)
         if meal.photo_key is not None:
             await detach_photo(db, user_id, meal.photo_key)
         await db.delete(meal)
     await record_deletion(db, user, "meal", meal_id)
     await commit_change(db, runtime, user)
+    if shared_meal is not None:
+        await notify_friends(db, runtime, user)
 
 
 def _set_portion_factor(meal: Meal, portion_factor: float) -> None:
