@@ -15,6 +15,7 @@ import {
 } from '../sync/changes';
 import { formatLocalDate, type LocalDate } from '../utils/dates';
 import { pickNutrients } from '../utils/nutrients';
+import { enablePush } from './pushRegistration';
 
 export { projectFoodUpdate } from '../sync/mealProjection';
 
@@ -50,7 +51,9 @@ export async function logDraft(draft: MealDraft): Promise<void> {
   const photoKey = createId();
   await getServices().photoFiles.save(photoKey, draft.photoUri);
   const body = { ...base, source: draft.source, photoKey, note: draft.note?.trim() || null };
-  return recordChange(draft.id, { type: 'createMeal', body });
+  await recordChange(draft.id, { type: 'createMeal', body });
+  // The first photo is when a notification becomes useful, so the permission prompt comes here.
+  void enablePush();
 }
 
 export function logManualMeal(

@@ -22,7 +22,9 @@ export function useDiscardGuard(hasUnsavedChanges: boolean): () => void {
   const isDisabled = useRef(false);
 
   usePreventRemove(hasUnsavedChanges, async ({ data }) => {
-    if (isDisabled.current || (await confirmDiscard())) navigation.dispatch(data.action);
+    // A screen on top, such as the Paywall, removes this one only after it has saved the input.
+    const isSaved = isDisabled.current || !navigation.isFocused();
+    if (isSaved || (await confirmDiscard())) navigation.dispatch(data.action);
   });
 
   return useCallback(() => {

@@ -1,28 +1,50 @@
-import {
-  createStackNavigator,
-  type StackNavigationOptions,
-  TransitionPresets,
-} from '@react-navigation/stack';
+import { createStackNavigator } from '@react-navigation/stack';
+import { useAccountStore } from '../../store/accountStore';
+import { useSessionStore } from '../../store/sessionStore';
 import { AddMealScreen } from '../screens/AddMeal/AddMealScreen';
+import { GuideSetupScreen } from '../screens/Guide/GuideSetupScreen';
+import { GuidesScreen } from '../screens/Guide/GuidesScreen';
+import { PaywallScreen } from '../screens/Paywall/PaywallScreen';
+import { SettingsScreen } from '../screens/Settings/SettingsScreen';
+import { CodeScreen } from '../screens/SignIn/CodeScreen';
+import { WelcomeScreen } from '../screens/SignIn/WelcomeScreen';
+import { SourcesScreen } from '../screens/Sources/SourcesScreen';
+import { WeightEntryScreen } from '../screens/Weight/WeightEntryScreen';
+import { modalOptions, overlayOptions, screenOptions } from './screenOptions';
 import { TabNavigator } from './TabNavigator';
 import type { RootStackParamList } from './types';
 
 const Stack = createStackNavigator<RootStackParamList>();
 
-const screenOptions: StackNavigationOptions = { headerShown: false, cardStyle: { flex: 1 } };
-const modalOptions: StackNavigationOptions = {
-  ...TransitionPresets.ModalSlideFromBottomIOS,
-  gestureEnabled: false,
-};
-const overlayOptions: StackNavigationOptions = { presentation: 'transparentModal' };
+function useAccountStage(): 'signedOut' | 'setup' | 'ready' {
+  const isSignedIn = useSessionStore((session) => session.phase === 'signedIn');
+  const isSetUp = useAccountStore((account) => account.profile?.guideSetupDone);
+  if (!isSignedIn) return 'signedOut';
+  return isSetUp ? 'ready' : 'setup';
+}
 
 export function RootNavigator() {
+  const stage = useAccountStage();
   return (
     <Stack.Navigator screenOptions={screenOptions}>
-      <Stack.Group>
-        <Stack.Screen name="Tabs" component={TabNavigator} />
-        <Stack.Screen name="AddMeal" component={AddMealScreen} options={overlayOptions} />
-      </Stack.Group>
+      {stage === 'signedOut' && (
+        <Stack.Group>
+          <Stack.Screen name="Welcome" component={WelcomeScreen} />
+          <Stack.Screen name="Code" component={CodeScreen} />
+        </Stack.Group>
+      )}
+      {stage === 'setup' && <Stack.Screen name="GuideSetup" component={GuideSetupScreen} />}
+      {stage === 'ready' && (
+        <Stack.Group>
+          <Stack.Screen name="Tabs" component={TabNavigator} />
+          <Stack.Screen name="AddMeal" component={AddMealScreen} options={overlayOptions} />
+          <Stack.Screen name="WeightEntry" component={WeightEntryScreen} options={modalOptions} />
+          <Stack.Screen name="Guides" component={GuidesScreen} />
+          <Stack.Screen name="Settings" component={SettingsScreen} />
+          <Stack.Screen name="Paywall" component={PaywallScreen} options={modalOptions} />
+        </Stack.Group>
+      )}
+      <Stack.Screen name="Sources" component={SourcesScreen} navigationKey={stage} />
     </Stack.Navigator>
   );
 }

@@ -1,4 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useMissedPurchases } from '../hooks/useMissedPurchases';
+import { usePushNotifications } from '../hooks/usePushNotifications';
+import { useReminderTaps } from '../hooks/useReminderTaps';
 import { CircleScreen } from '../screens/Circle/CircleScreen';
 import { DiaryScreen } from '../screens/Diary/DiaryScreen';
 import { TodayScreen } from '../screens/Today/TodayScreen';
@@ -9,6 +12,9 @@ import type { TabParamList } from './types';
 const Tabs = createBottomTabNavigator<TabParamList>();
 
 export function TabNavigator() {
+  useReminderTaps();
+  usePushNotifications();
+  useMissedPurchases();
   return (
     <Tabs.Navigator
       tabBar={(props) => <TabBar {...props} />}

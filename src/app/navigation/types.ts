@@ -1,11 +1,14 @@
-import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { StackScreenProps } from '@react-navigation/stack';
-import type { MealPlacement } from '../../store/mealActions';
+import type { WeightEntry } from '../../api/types';
+import type { MealDraft, MealPlacement } from '../../store/mealActions';
 
 export type TabParamList = {
   Today: undefined;
-  Diary: undefined;
-  Weight: undefined;
+  /** Without `localDate`, the Diary follows today. */
+  Diary: { localDate?: string } | undefined;
+  Weight: { addedEntryId?: string } | undefined;
   Circle: undefined;
 };
 
@@ -17,6 +20,9 @@ export type RootStackParamList = {
   Guides: undefined;
   Sources: undefined;
   Settings: undefined;
+  /** `draft` is logged after a purchase. `manualEntryMealId` is a stored meal that awaits one. */
+  Paywall: { draft?: MealDraft; manualEntryMealId?: string } | undefined;
+  WeightEntry: { entry?: WeightEntry; latestWeightKg?: number };
   AddMeal: Partial<MealPlacement> | undefined;
   TypeMeal: Partial<MealPlacement> | undefined;
   Capture: Partial<MealPlacement> | undefined;
@@ -29,6 +35,11 @@ export type RootStackParamList = {
 export type ScreenProps<RouteName extends keyof RootStackParamList> = StackScreenProps<
   RootStackParamList,
   RouteName
+>;
+
+export type TabScreenProps<RouteName extends keyof TabParamList> = CompositeScreenProps<
+  BottomTabScreenProps<TabParamList, RouteName>,
+  ScreenProps<'Tabs'>
 >;
 
 declare global {

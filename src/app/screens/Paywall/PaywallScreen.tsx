@@ -1,0 +1,116 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useMutation } from '@tanstack/react-query';
+import { useEffect, useEffectEvent } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { PlanId } from '../../../services/billing';
+import { useProfile } from '../../../store/accountStore';
+import { isSubscribed } from '../../../store/allowance';
+import { logDraft, type MealDraft } from '../../../store/mealActions';
+import {
+  purchasePlan,
+  restorePurchases,
+  submitMissedPurchases,
+} from '../../../store/subscriptionStore';
+import { Button, LegalLinks, Screen, showSnackbar, Text } from '../../components';
+import { showSaveFailure } from '../../errorMessages';
+import { playSaveHaptic } from '../../haptics';
+import type { RootStackParamList, ScreenProps } from '../../navigation/types';
+import { spacing } from '../../styles/theme';
+import { OutcomeNotice } from './OutcomeNotice';
+import { PaywallBanner } from './PaywallBanner';
+import { PlanPicker } from './PlanPicker';
+
+function convertToManualEntry(draft: MealDraft): RootStackParamList['ManualMeal'] {
+  const name = draft.source === 'text' ? draft.text : draft.note;
+  return { localDate: draft.localDate, slot: draft.slot, name };
+}
+
+export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>) {
+  const { t } = useTranslation();
+  const { draft, manualEntryMealId } = route.params ?? {};
+  const hasSubscription = isSubscribed(useProfile());
+  const billingRequest = useMutation({
+    mutationFn: (request: PlanId | 'restore') =>
+      request === 'restore' ? restorePurchases() : purchasePlan(request),
+  });
+  const isRestoreRequest = billingRequest.variables === 'restore';
+  const isRestoring = billingRequest.isPending && isRestoreRequest;
+  const isPurchasing = billingRequest.isPending && !isRestoreRequest;
+  const restore = () => billingRequest.mutate('restore');
+
+  async function leaveAsSubscriber(): Promise<void> {
+    if (draft) {
+      await logDraft(draft);
+      navigation.popTo('Tabs');
+    } else {
+      navigation.goBack();
+    }
+    playSaveHaptic();
+    showSnackbar(t(isRestoreRequest ? 'paywall.restored' : 'paywall.subscribed'));
+  }
+
+  // The profile decides, so an approved pending purchase continues just as an immediate one does.
+  const isFocused = useIsFocused();
+  const continueAfterPurchase = useEffectEvent(() => leaveAsSubscriber().catch(showSaveFailure));
+  useEffect(() => {
+    if (hasSubscription && isFocused) void continueAfterPurchase();
+  }, [hasSubscription, isFocused]);
+
+  // A renewal that the server has not seen yet must not look like an expiry.
+  useEffect(() => void submitMissedPurchases(), []);
+
+  return (
+    <Screen banner={<PaywallBanner onClose={navigation.goBack} />}>
+      <PlanPicker
+        isPurchasing={isPurchasing}
+        disabled={isRestoring || hasSubscription}
+        onSubscribe={billingRequest.mutate}
+      >
+        <OutcomeNotice outcome={billingRequest.data} onRetryConfirmation={restore} />
+      </PlanPicker>
+      <View style={styles.links}>
+        <Button
+          variant="link"
+          isCompact
+          label={t('paywall.restore')}
+          isLoading={isRestoring}
+          disabled={isPurchasing}
+          onPress={restore}
+          style={styles.link}
+        />
+        {(draft || manualEntryMealId) && (
+          <Button
+            variant="link"
+            isCompact
+            label={t('paywall.enterManually')}
+            disabled={isPurchasing}
+            onPress={() =>
+              navigation.replace(
+                'ManualMeal',
+                draft ? convertToManualEntry(draft) : { mealId: manualEntryMealId },
+              )
+            }
+            style={styles.link}
+          />
+        )}
+      </View>
+      <View>
+        <Text variant="footnote" align="center">
+          {t('paywall.renewalTerms')} {t('common.legal.disclaimer')}
+        </Text>
+        <LegalLinks />
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  links: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-around',
+    columnGap: spacing.lg,
+  },
+  link: { paddingHorizontal: spacing.xs },
+});
