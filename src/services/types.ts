@@ -1,5 +1,7 @@
 import type { Billing } from './billing';
 import type { Push } from './push';
+import type { ReminderScheduler } from './reminders';
+import type { FileSharing } from './sharing';
 
 export interface TokenStorage {
   read(): Promise<string | null>;
@@ -26,4 +28,6 @@ export interface Services {
   photoFiles: PhotoFiles;
   billing: Billing;
   push: Push;
+  reminders: ReminderScheduler;
+  sharing: FileSharing;
 }

@@ -1,3 +1,4 @@
+import { limits } from '../api/generated/limits';
 import { roundTo } from './numbers';
 
 export type WeightUnit = 'kg' | 'lb';
@@ -8,8 +9,10 @@ export interface FeetAndInches {
   inches: number;
 }
 
-export const WEIGHT_RANGE_KG = { min: 20, max: 400 } as const;
-export const HEIGHT_RANGE_CM = { min: 100, max: 250 } as const;
+const { weightKg: weightLimits, heightCm: heightLimits } = limits.GuideInputs;
+
+export const WEIGHT_RANGE_KG = { min: weightLimits.minimum, max: weightLimits.maximum };
+export const HEIGHT_RANGE_CM = { min: heightLimits.minimum, max: heightLimits.maximum };
 
 const KILOGRAMS_PER_UNIT: Record<WeightUnit, number> = { kg: 1, lb: 0.45359237 };
 const CENTIMETERS_PER_INCH = 2.54;

@@ -1,9 +1,10 @@
-import { format, parseISO } from 'date-fns';
+import { format } from 'date-fns';
 import { getCalendars, getLocales } from 'expo-localization';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { DatePickerModal, en, registerTranslation } from 'react-native-paper-dates';
+import { formatLocalDate, parseLocalDate } from '../../utils/dates';
 import { spacing } from '../styles/theme';
 import { Card } from './Card';
 import { Icon } from './Icon';
@@ -31,7 +32,7 @@ interface DatePickerProps extends DateFieldProps {
 }
 
 function parseOptionalDate(date: string | null | undefined): Date | undefined {
-  return date ? parseISO(date) : undefined;
+  return date ? parseLocalDate(date) : undefined;
 }
 
 /** The calendar modal. It calls `onDismiss` after `onChange` too. */
@@ -60,7 +61,7 @@ export function DatePicker({
       endYear={parseOptionalDate(maxDate)?.getFullYear()}
       onDismiss={onDismiss}
       onConfirm={({ date }) => {
-        if (date) onChange(format(date, 'yyyy-MM-dd'));
+        if (date) onChange(formatLocalDate(date));
         onDismiss();
       }}
     />
@@ -77,7 +78,7 @@ export function DateField({ error, ...pickerProps }: DateFieldProps & { error?: 
         <View style={styles.labels}>
           <Text variant="caption">{label}</Text>
           <Text variant="value">
-            {value ? format(parseISO(value), 'PP') : t('common.chooseDate')}
+            {value ? format(parseLocalDate(value), 'PP') : t('common.chooseDate')}
           </Text>
         </View>
         <Icon name="calendar-outline" color="textSecondary" />

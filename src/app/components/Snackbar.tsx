@@ -40,7 +40,7 @@ export function showUndoSnackbar(message: string, onUndo: () => void): void {
   showSnackbar(message, { label: i18n.t('common.actions.undo'), onPress: onUndo });
 }
 
-export function hideSnackbar(): void {
+function hideSnackbar(): void {
   useSnackbarStore.setState({ isVisible: false });
 }
 

@@ -10,6 +10,7 @@ export { HeroBanner, HeroCard } from './HeroCard';
 export { Icon, type IconName } from './Icon';
 export { IconButton } from './IconButton';
 export { IconTile, type Tone } from './IconTile';
+export { LegalLinks, openLegalPage } from './LegalLinks';
 export { Divider, ListGroup, ListRow, SwitchRow } from './ListRow';
 export { Notice } from './Notice';
 export { OptionCard } from './OptionCard';

@@ -40,6 +40,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { t } = useTranslation();
   const styles = useStyles();
 
+  const selectedRoute = state.routes[state.index];
   const tabs = state.routes.map((route, index) => (
     <Tab
       key={route.key}
@@ -47,7 +48,8 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
       isSelected={index === state.index}
       onPress={() => {
         navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
-        navigation.navigate(route.name);
+        // Pressing the selected tab again resets it, which returns the Diary to today.
+        navigation.navigate(route.name, index === state.index ? undefined : route.params);
       }}
     />
   ));
@@ -59,7 +61,10 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
         aria-label={t('common.tabs.addMeal')}
         onPress={() => {
           playSelectionHaptic();
-          navigation.navigate('AddMeal');
+          navigation.navigate(
+            'AddMeal',
+            selectedRoute.name === 'Diary' ? selectedRoute.params : undefined,
+          );
         }}
         style={styles.slot}
       >

@@ -1,0 +1,44 @@
+import { useNavigation } from '@react-navigation/native';
+import { openURL } from 'expo-linking';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { getServices } from '../../services/registry';
+import { spacing } from '../styles/theme';
+import { Button } from './Button';
+
+export function openLegalPage(page: 'terms' | 'privacy' | 'support'): void {
+  void openURL(`${getServices().apiUrl}/${page}`);
+}
+
+export function LegalLinks({ includesSources = false }: { includesSources?: boolean }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <View style={styles.row}>
+      <Button
+        variant="subtle"
+        isCompact
+        label={t('common.legal.terms')}
+        onPress={() => openLegalPage('terms')}
+      />
+      <Button
+        variant="subtle"
+        isCompact
+        label={t('common.legal.privacy')}
+        onPress={() => openLegalPage('privacy')}
+      />
+      {includesSources && (
+        <Button
+          variant="subtle"
+          isCompact
+          label={t('common.legal.sources')}
+          onPress={() => navigation.navigate('Sources')}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', columnGap: spacing.md },
+});
