@@ -1,6 +1,6 @@
 """The server's clock. Device clocks decide nothing."""
 
-from datetime import UTC, date, datetime
+from datetime import UTC, date, datetime, time, timedelta
 from zoneinfo import ZoneInfo
 
 
@@ -10,6 +10,11 @@ def get_current_time() -> datetime:
 
 def get_local_date(time_zone: str) -> date:
     return datetime.now(ZoneInfo(time_zone)).date()
+
+
+def get_next_midnight(time_zone: str) -> datetime:
+    tomorrow = get_local_date(time_zone) + timedelta(days=1)
+    return datetime.combine(tomorrow, time.min, ZoneInfo(time_zone)).astimezone(UTC)
 
 
 def calculate_age(birth_date: date, on_date: date) -> int:

@@ -9,6 +9,7 @@ from app.core.clock import get_current_time
 from app.models import SignInCode, User
 from app.runtime import Runtime
 from app.services.changes import begin_change
+from app.services.circle.events import notify_contacts
 from app.services.sessions import commit_and_revoke_sessions
 
 
@@ -19,6 +20,7 @@ async def request_account_deletion(db: AsyncSession, runtime: Runtime, user_id: 
     user.email = None
     user.handle = None
     await commit_and_revoke_sessions(db, runtime, user_id)
+    await notify_contacts(db, runtime, user_id)
 
 
 async def purge_deleted_accounts(db: AsyncSession, runtime: Runtime) -> None:

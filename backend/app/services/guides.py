@@ -10,6 +10,7 @@ from app.models import Guide, User
 from app.runtime import Runtime
 from app.schemas.guides import GuideInputs, GuidePreview
 from app.services.changes import begin_change, commit_change
+from app.services.circle.events import capture_shared_profile, notify_contacts
 from app.services.guide_formula import calculate_guide
 from app.services.profiles import get_user
 
@@ -23,6 +24,7 @@ async def save_guide(
 ) -> Guide:
     """Apply `inputs` from the user's today on. Earlier days keep their guide."""
     user = await begin_change(db, user_id)
+    shared_profile = capture_shared_profile(user)
     values = {
         **inputs.model_dump(mode="json", exclude={"birth_date"}),
         **_calculate_for_user(user, inputs).model_dump(exclude={"steps"}),
@@ -40,6 +42,8 @@ async def save_guide(
     user.birth_date = inputs.birth_date
     user.guide_setup_done = True
     await commit_change(db, runtime, user)
+    if capture_shared_profile(user) != shared_profile:
+        await notify_contacts(db, runtime, user_id)
     return guide
 
 

@@ -9,6 +9,7 @@ from app.core.errors import NotFoundError
 from app.models import Meal, User
 from app.runtime import Runtime
 from app.services.changes import begin_change, commit_change
+from app.services.circle.events import capture_shared_meal, notify_friends
 
 
 async def find_meal(db: AsyncSession, user_id: UUID, meal_id: UUID) -> Meal | None:
@@ -21,6 +22,8 @@ async def begin_meal_change(db: AsyncSession, user_id: UUID, meal_id: UUID) -> t
     meal = await find_meal(db, user_id, meal_id)
     if meal is None:
         raise NotFoundError("meal")
+    # `commit_meal_change` compares with this to decide whether friends get an event.
+    db.info[meal.id] = capture_shared_meal(meal, user)
     return user, meal
 
 
@@ -28,6 +31,8 @@ async def commit_meal_change(db: AsyncSession, runtime: Runtime, user: User, mea
     meal.revision = user.revision
     await commit_change(db, runtime, user)
     await enqueue_pending_estimates(runtime, meal)
+    if capture_shared_meal(meal, user) != db.info.pop(meal.id, None):
+        await notify_friends(db, runtime, user)
 
 
 async def enqueue_pending_estimates(runtime: Runtime, meal: Meal) -> None:

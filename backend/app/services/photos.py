@@ -17,8 +17,9 @@ from app.core.rate_limits import RateLimit
 from app.estimator.images import ImageTooLargeError, decode_image
 from app.estimator.types import InvalidImageError
 from app.integrations.media_storage import PhotoSize
-from app.models import Photo
+from app.models import Meal, Photo, User
 from app.runtime import Runtime
+from app.services.circle.visibility import find_visible_meal
 
 UPLOAD_LIMIT = RateLimit("uploads", "200/day", is_waived_during_outage=True)
 THUMBNAIL_SIZE = (320, 320)
@@ -76,7 +77,7 @@ async def read_photo(
     db: AsyncSession, runtime: Runtime, viewer_id: UUID, photo_key: UUID, size: PhotoSize
 ) -> bytes:
     photo = await db.get(Photo, photo_key)
-    if photo is None or photo.user_id != viewer_id:
+    if photo is None or not await _may_view_photo(db, viewer_id, photo):
         raise NotFoundError("photo")
     return await runtime.media_storage.read(photo.user_id, photo_key, size)
 
@@ -91,6 +92,13 @@ async def purge_orphaned_photos(db: AsyncSession, runtime: Runtime) -> None:
         await runtime.media_storage.delete_photo(photo.user_id, photo.key)
         await db.delete(photo)
     await db.commit()
+
+
+async def _may_view_photo(db: AsyncSession, viewer_id: UUID, photo: Photo) -> bool:
+    if photo.user_id == viewer_id:
+        return True
+    viewer = await db.get_one(User, viewer_id)
+    return await find_visible_meal(db, viewer, Meal.photo_key == photo.key) is not None
 
 
 async def _get_own_photo(db: AsyncSession, user_id: UUID, photo_key: UUID) -> Photo:

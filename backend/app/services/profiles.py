@@ -14,6 +14,7 @@ from app.runtime import Runtime
 from app.schemas.profile import ProfileResponse, ProfileUpdate, ReminderResponse
 from app.services.allowance import count_free_reestimates_left
 from app.services.changes import begin_change, commit_change
+from app.services.circle.events import capture_shared_profile, notify_contacts
 
 DEFAULT_REMINDER_TIMES = {"breakfast": "08:00", "lunch": "12:30", "dinner": "19:00"}
 
@@ -43,6 +44,7 @@ async def update_profile(
     db: AsyncSession, runtime: Runtime, user_id: UUID, body: ProfileUpdate
 ) -> ProfileResponse:
     user = await begin_change(db, user_id)
+    shared_profile = capture_shared_profile(user)
     if body.reminder:
         await db.merge(Reminder(user_id=user_id, **body.reminder.model_dump()))
     for name, value in body.model_dump(exclude_none=True, exclude={"reminder"}).items():
@@ -51,6 +53,8 @@ async def update_profile(
         await commit_change(db, runtime, user)
     except IntegrityError as error:
         raise ConflictError("handle_taken", "The handle is in use.", "handle") from error
+    if capture_shared_profile(user) != shared_profile:
+        await notify_contacts(db, runtime, user_id)
     return await get_profile(db, user_id)
 
 
