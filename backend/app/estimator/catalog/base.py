@@ -1,19 +1,33 @@
 """Turns USDA rows into foods with plain names and household portions."""
 
-from collections.abc import Iterable, Iterator, Mapping
+import re
+from collections.abc import Iterable, Iterator, Mapping, Sequence
 
 from app.estimator.catalog.food import Dataset, Food, Group, Portion
 from app.estimator.catalog.groups import GroupClassifier
-from app.estimator.catalog.names import format_plain_name, format_source, get_name_endings
+from app.estimator.catalog.names import format_plain_name, get_name_endings
 from app.estimator.catalog.usda import UsdaRow
 
-# SR28 lists dozens of grades and trims of each cut; FNDDS has the cuts that people name.
-BUTCHERY_TERMS = ("separable", "imported", "Australian", "New Zealand", "retail parts")
+# SR28 rows that only recipes use: FNDDS has these foods as eaten, without trade grades or mixes.
+UNSEARCHED_CATEGORIES = frozenset(
+    {
+        "American Indian/Alaska Native Foods",
+        "Baby Foods",
+        "Beef Products",
+        "Lamb, Veal, and Game Products",
+        "Pork Products",
+        "Poultry Products",
+    }
+)
+UNSEARCHED_DESCRIPTION = re.compile(
+    r"with salt|unprepared|unenriched|industrial|condensed$|dry mix$|solids and liquids|CAMPBELL"
+    r"|USDA Commodity|[Ii]nfant formula|undiluted|without added"
+)
 SINGLE_ITEM_UNITS = ("item", "sandwich", "bar", "serving")
 
 
 def build_base_foods(
-    usda_rows: Iterable[UsdaRow], classifier: GroupClassifier, everyday_foods: Iterable[Food]
+    usda_rows: Iterable[UsdaRow], classifier: GroupClassifier, everyday_foods: Sequence[Food]
 ) -> Iterator[Food]:
     """Yield a food per row. It has the portions of the everyday food that it is a variety of."""
     relatives = {
@@ -22,24 +36,30 @@ def build_base_foods(
         for name in (*food.aliases, food.name)
         if " with " not in name
     }
+    relatives_by_row = {food.description: food for food in reversed(everyday_foods)}
     for row in usda_rows:
-        if any(term in row.description for term in BUTCHERY_TERMS):
+        if not _is_searched(row):
             continue
         name = format_plain_name(row.description)
         group = classifier.classify(name, row)
-        template = _find_template(name, group, relatives)
+        template = relatives_by_row.get(row.description) or _find_template(name, group, relatives)
         own_unit = next((unit for unit in SINGLE_ITEM_UNITS if unit in row.portions), None)
         yield Food(
             name=name,
             dataset=Dataset(row.reference.partition(":")[0]),
             group=group,
-            source=format_source(row.description),
             nutrients=row.nutrients,
             portions={**template.portions, **row.portions},
             default=Portion(1, own_unit) if own_unit else template.default,
             description=row.description,
             addition=template.addition if isinstance(template, Food) else None,
         )
+
+
+def _is_searched(row: UsdaRow) -> bool:
+    return not row.reference.startswith("sr:") or not (
+        row.category in UNSEARCHED_CATEGORIES or UNSEARCHED_DESCRIPTION.search(row.description)
+    )
 
 
 def _find_template(

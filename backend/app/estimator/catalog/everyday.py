@@ -1,20 +1,18 @@
 """Loads and validates the everyday foods in `data/foods/<category>.toml`."""
 
-import tomllib
 from collections.abc import Iterator, Mapping
 from dataclasses import replace
 from pathlib import Path
 
+import rtoml
 from pydantic import BaseModel, ConfigDict, PositiveFloat, ValidationError
 
 from app.estimator.catalog.food import Dataset, Food, Portion, Role, parse_portion
 from app.estimator.catalog.groups import GroupClassifier
-from app.estimator.catalog.names import format_source
 from app.estimator.catalog.usda import UsdaRow
 from app.estimator.types import Nutrients, sum_nutrients
 
 FOODS_DIRECTORY = Path(__file__).parent / "data" / "foods"
-RECIPE_SOURCE = "A typical recipe, calculated from USDA data"
 
 
 class CatalogError(Exception):
@@ -31,6 +29,7 @@ class Entry(BaseModel):
     model_config = ConfigDict(extra="forbid")
 
     aliases: tuple[str, ...] = ()
+    group: str | None = None
     usda: str | None = None
     recipe: dict[str, PositiveFloat] = {}
     yield_grams: PositiveFloat | None = None
@@ -55,7 +54,7 @@ def load_everyday_foods(
     foods = []
     for name, entry in entries.items():
         try:
-            food = _build_food(name, paths[name].stem, entries, usda_rows, classifier)
+            food = _build_food(name, entries, usda_rows, classifier)
             foods.append(food)
             if entry.dry:
                 foods.append(_build_uncooked_food(food, _get_row(entry.dry, usda_rows)))
@@ -78,8 +77,8 @@ def _read_entries(directory: Path) -> tuple[dict[str, Entry], dict[str, Path], l
     errors: list[str] = []
     for path in sorted(directory.glob("*.toml")):
         try:
-            tables = tomllib.loads(path.read_text(encoding="utf-8"))
-        except tomllib.TOMLDecodeError as error:
+            tables = rtoml.load(path)
+        except rtoml.TomlParsingError as error:
             errors.append(f"{path.name}: {error}")
             continue
         for name, table in tables.items():
@@ -113,7 +112,6 @@ def _find_duplicate_aliases(
 
 def _build_food(
     name: str,
-    file_stem: str,
     entries: Mapping[str, Entry],
     usda_rows: Mapping[str, UsdaRow],
     classifier: GroupClassifier,
@@ -121,13 +119,16 @@ def _build_food(
     entry = entries[name]
     nutrients = _compute_nutrients(name, entries, usda_rows)
     row = usda_rows[entry.usda] if entry.usda else None
+    if entry.group:
+        group = classifier.get_group(entry.group)
+    elif row:
+        group = classifier.classify(name, row)
+    else:
+        raise ValueError("a recipe needs a group")
     return Food(
         name=name,
         dataset=Dataset.EVERYDAY,
-        group=(
-            classifier.classify(name, row) if row else classifier.classify_recipe(name, file_stem)
-        ),
-        source=format_source(row.description) if row else RECIPE_SOURCE,
+        group=group,
         nutrients=nutrients,
         portions=entry.portions,
         default=parse_portion(entry.default, entry.portions),
@@ -153,7 +154,6 @@ def _build_uncooked_food(cooked: Food, row: UsdaRow) -> Food:
     return replace(
         cooked,
         name=f"{prefix} {names[0]}",
-        source=format_source(row.description),
         description=row.description,
         nutrients=row.nutrients,
         portions=portions,

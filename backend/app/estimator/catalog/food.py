@@ -5,7 +5,10 @@ from dataclasses import dataclass, field
 from enum import StrEnum
 from fractions import Fraction
 
+from app.estimator.catalog.names import format_source
 from app.estimator.types import Nutrients
+
+RECIPE_SOURCE = "A typical recipe, calculated from USDA data"
 
 
 class Dataset(StrEnum):
@@ -49,8 +52,6 @@ class Food:
     """User-visible name."""
     dataset: Dataset
     group: Group
-    source: str
-    """User-visible provenance."""
     nutrients: Nutrients
     """Per 100 g."""
     portions: Mapping[str, float]
@@ -75,6 +76,11 @@ class Food:
 
     def get_kcal(self, grams: float) -> float:
         return self.nutrients.kcal * grams / 100
+
+    @property
+    def source(self) -> str:
+        """User-visible provenance."""
+        return format_source(self.description) if self.description else RECIPE_SOURCE
 
     @property
     def default_grams(self) -> float:

@@ -1,9 +1,10 @@
 """Assigns each food to a group of `data/groups.toml`."""
 
-import tomllib
 from collections import Counter, defaultdict
 from collections.abc import Iterable
 from pathlib import Path
+
+import rtoml
 
 from app.estimator.catalog.food import Group, Role, parse_portion
 from app.estimator.catalog.names import format_plain_name, get_name_endings
@@ -13,11 +14,11 @@ GROUPS_PATH = Path(__file__).parent / "data" / "groups.toml"
 MIN_CHOCOLATE_FAT = 12
 
 # Groups whose SR28 or branded category says more than the ending of a name does.
-_RELIABLE_GROUPS = ("seasoning", "baby_food", "cereal")
+_RELIABLE_GROUPS = ("seasoning", "cereal")
 
 
 def read_groups() -> dict[str, Group]:
-    tables = tomllib.loads(GROUPS_PATH.read_text(encoding="utf-8"))
+    tables = rtoml.load(GROUPS_PATH)
     return {
         name: Group(
             name=name,
@@ -43,7 +44,7 @@ class GroupClassifier:
         self._fndds_categories: set[str] = set()
         votes: defaultdict[str, Counter[Group]] = defaultdict(Counter)
         for row in usda_rows:
-            if row.reference.startswith("fndds:"):
+            if row.reference.startswith("fndds:") and not row.category.startswith("Baby"):
                 self._fndds_categories.add(row.category)
                 for ending in get_name_endings(format_plain_name(row.description)):
                     votes[ending][self._category_groups[row.category]] += 1
@@ -61,12 +62,10 @@ class GroupClassifier:
             return category_group
         return self._find_by_ending(name) or category_group
 
-    def classify_recipe(self, name: str, file_stem: str) -> Group:
-        """A recipe named after an ingredient ("Butter chicken") is a dish, not that ingredient."""
-        group = self._find_by_ending(name)
-        if group and group.role is not Role.FILLING:
-            return group
-        return self._category_groups.get(file_stem, self._groups["mixed_dish"])
+    def get_group(self, name: str) -> Group:
+        if name not in self._groups:
+            raise ValueError(f"unknown group {name!r}")
+        return self._groups[name]
 
     def _find_by_ending(self, name: str) -> Group | None:
         endings = get_name_endings(name)

@@ -22,7 +22,8 @@ _SURVEY_TERM = re.compile(
     r"|^(excluding|excludes|includes)|^mixed species|^no added fat$"
 )
 _TRAILING_PHRASE = re.compile(r"(with|without|from|made|no|not|in|on|and|prepared|cooked with) ")
-_TRAILING_STATE = re.compile(r" (added|eaten|only)$")
+_MEASUREMENT = re.compile(r"\d+ |Stage \d|\d+\"")
+_NAME_TAIL = re.compile(r" (with|from|on) .*")
 _PARENTHETICAL = re.compile(r" ?\(.*?(\)|$)")
 _UPPERCASE_WORD = re.compile(r"\b[A-Z][A-Z'&.-]{2,}\b")
 
@@ -41,6 +42,7 @@ def format_plain_name(description: str) -> str:
     head = head.replace("Cereals ready-to-eat", "Cereal")
     if qualifiers and qualifiers[0].lower().endswith(head.lower().removesuffix("s")):
         head, *qualifiers = qualifiers
+    qualifiers = [_reword(part) for part in qualifiers if not _MEASUREMENT.match(part)]
     suffixes = [part for part in qualifiers if _is_trailing(part)]
     prefixes = [part for part in qualifiers if part not in suffixes]
     if len(prefixes) > MAX_PREFIX_COUNT:
@@ -55,12 +57,22 @@ def format_plain_name(description: str) -> str:
 
 def get_name_endings(name: str) -> list[str]:
     """Return the endings of the words before `with`, longest first and without a plural s."""
-    words = [word.removesuffix("s") for word in re.split(r" (?:with|from|on) ", name)[0].split()]
-    return [" ".join(words[index:]).lower() for index in range(len(words))]
+    words = _NAME_TAIL.sub("", name).lower().removesuffix("s").split()
+    return [" ".join(words[index:]) for index in range(len(words))]
+
+
+def _reword(qualifier: str) -> str:
+    if qualifier.startswith("no "):
+        return f"without {qualifier.removeprefix('no ')}"
+    if qualifier.endswith(" not eaten"):
+        return f"without {qualifier.removesuffix(' not eaten')}"
+    if qualifier.endswith((" added", " eaten")):
+        return f"with {qualifier.rpartition(' ')[0]}"
+    return qualifier.removesuffix(" type")
 
 
 def _is_trailing(qualifier: str) -> bool:
-    return bool(_TRAILING_PHRASE.match(qualifier) or _TRAILING_STATE.search(qualifier))
+    return bool(_TRAILING_PHRASE.match(qualifier)) or qualifier.endswith(" only")
 
 
 def _lowercase_initial(name: str) -> str:

@@ -72,6 +72,7 @@ def _group_mentions(mentions: Sequence[Mention]) -> list[tuple[Mention, list[Men
             groups[-1][1].append(replace(mention, link=link))
         else:
             groups.append((replace(mention, link=link), []))
+            link = mention.inner_link or link
     return groups
 
 

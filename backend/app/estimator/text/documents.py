@@ -9,7 +9,7 @@ from itertools import pairwise
 from app.estimator.catalog.food import Dataset, Food
 from app.estimator.text import vocabulary
 from app.estimator.text.tokens import MODIFIER_STEMS
-from app.estimator.text.words import stem_name, stem_words
+from app.estimator.text.words import stem_name, stem_word, stem_words
 
 DATASET_PRIORS = {
     Dataset.EVERYDAY: 0.0,
@@ -22,10 +22,11 @@ UNSPECIFIED_PRIOR = 0.08
 
 # The cost of a document's term that the query lacks.
 ALIAS_PENALTY = 1.5
-ALIAS_MODIFIER_PENALTY = 0.7
-HEAD_PENALTY = 0.8
+ALIAS_MODIFIER_PENALTY = 0.9
+HEAD_PENALTY = 1.0
 STRONG_MODIFIER_PENALTY = 0.6
 BRANDED_PENALTY = 0.4
+BRAND_PENALTY = 1.0
 QUALIFIER_PENALTY = 0.35
 MINOR_PENALTY = 0.12
 NEUTRAL_PENALTY = 0.02
@@ -91,7 +92,7 @@ def build_documents(food: Food) -> Iterator[Document]:
         yield from _build_alias_documents(food)
     elif food.dataset is Dataset.BRANDED:
         terms, order_terms = _analyze_segment(food.description)
-        penalties = dict.fromkeys(terms, BRANDED_PENALTY)
+        penalties = dict.fromkeys(terms, BRANDED_PENALTY) | {terms[0]: BRAND_PENALTY}
         yield Document(food, DATASET_PRIORS[food.dataset], penalties, order_terms)
     else:
         yield _build_description_document(food)
@@ -102,7 +103,10 @@ def _build_alias_documents(food: Food) -> Iterator[Document]:
     modifiers = {
         term for terms, _ in analyses for term in terms if term in MODIFIER_STEMS
     } - STRONG_STEMS
-    optional_terms = frozenset({*modifiers, *_build_description_document(food).penalties})
+    units = vocabulary.NAMING_UNITS.intersection(food.portions)
+    optional_terms = frozenset(
+        {*modifiers, *map(stem_word, units), *_build_description_document(food).penalties}
+    )
     for index, (terms, order_terms) in enumerate(analyses):
         penalties = {
             term: ALIAS_MODIFIER_PENALTY if term in MODIFIER_STEMS else ALIAS_PENALTY
@@ -133,8 +137,8 @@ def _build_description_document(food: Food) -> Document:
 
 @cache
 def _weigh_segment(segment: str, base_penalty: float) -> dict[str, float]:
-    """Alternatives ("chicken or turkey") share one penalty, and a brand in capitals costs less."""
-    share = 0.5 if " or " in segment or "/" in segment or segment[:4].isupper() else 1
+    """Alternatives ("chicken or turkey") share a penalty. A brand in capitals must be named."""
+    share = 0.5 if " or " in segment or "/" in segment else 1
     penalties = {}
     for term in _analyze_segment(segment)[0]:
         if term in _NEUTRAL_STEMS or term.startswith("no_"):
@@ -145,6 +149,9 @@ def _weigh_segment(segment: str, base_penalty: float) -> dict[str, float]:
             penalties[term] = min(base_penalty, QUALIFIER_PENALTY) * 0.6 * share
         else:
             penalties[term] = base_penalty * share
+    if penalties and segment[:4].isupper():
+        brand, *rest = penalties
+        return {brand: BRAND_PENALTY} | {term: penalties[term] / 2 for term in rest}
     return penalties
 
 

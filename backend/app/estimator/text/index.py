@@ -21,6 +21,9 @@ class Match:
     score: float
     """The weight of the matched query terms, less the penalties and plus the prior."""
 
+    def get_penalty(self, query: Query) -> float:
+        return sum(cost for term, cost in self.document.penalties.items() if term not in query)
+
     def has_term(self, term: str) -> bool:
         return term in self.document.penalties or term in self.document.optional_terms
 

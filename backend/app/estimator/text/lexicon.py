@@ -1,5 +1,6 @@
 """Everything that is derived from the catalog once, at load time."""
 
+import gc
 from collections import Counter
 from collections.abc import Iterator, Mapping, Sequence
 from dataclasses import dataclass
@@ -44,6 +45,15 @@ class Lexicon:
 @cache
 def load_catalog() -> Lexicon:
     """Load the catalog and build its indexes, on the first call only."""
+    # Loading allocates many objects and frees none, so collecting would only double its time.
+    gc.disable()
+    try:
+        return _build_lexicon()
+    finally:
+        gc.enable()
+
+
+def _build_lexicon() -> Lexicon:
     foods = load_foods()
     foods_by_name = {
         name.casefold(): food

@@ -20,13 +20,14 @@ from app.estimator.text.tokens import Kind, Token
 from app.estimator.text.words import stem_words
 
 NOUN_WEIGHT = 1.0
-STRONG_MODIFIER_WEIGHT = 1.2
+STRONG_MODIFIER_WEIGHT = 1.0
 WEAK_MODIFIER_WEIGHT = 0.3
 HEAD_WEIGHT = 0.8
 PAIR_WEIGHT = 0.15
 CONNECTED_PAIR_WEIGHT = 0.45
 MIN_SCORE = -0.3
 MIN_COMMON_WORD_SCORE = 1.12
+MAX_PROSE_PENALTY = 0.2
 MAX_JOINED_PHRASES = 5
 RUN_QUALITY = 0.85
 JOIN_BONUSES = {
@@ -58,6 +59,16 @@ class Mention:
     """The nouns and modifiers that the user wrote for this food."""
     quality: float
     """From 0 to 1: how completely `food` and `words` explain each other."""
+    inner_link: Link | None = None
+    """The "with" inside the words of one food ("pasta with pesto"), which a list may continue."""
+
+    head: Token | None = None
+    """The noun that names the food; the last of `words` if None."""
+
+    @property
+    def is_plural(self) -> bool:
+        head = self.head or (self.words[-1] if self.words else None)
+        return head is not None and head.text.endswith("s") and not head.text.endswith(("ss", "us"))
 
 
 @dataclass(frozen=True, slots=True)
@@ -114,7 +125,8 @@ def _find_head(words: Sequence[Token]) -> Token:
 
 def _find_match(span: Sequence[Phrase], lexicon: Lexicon) -> Match | None:
     """Return the food that explains a noun of every phrase in `span`."""
-    match = lexicon.index.find_best(build_query(span), (noun.stem for noun in span[0].nouns))
+    query = build_query(span)
+    match = lexicon.index.find_best(query, (noun.stem for noun in span[0].nouns))
     if match is None or match.score < MIN_SCORE:
         return None
     for phrase in span[1:]:
@@ -123,7 +135,8 @@ def _find_match(span: Sequence[Phrase], lexicon: Lexicon) -> Match | None:
             return None
     nouns = [noun for phrase in span for noun in phrase.nouns if match.has_term(noun.stem)]
     is_prose = all(lexicon.speller.is_common_english(noun.text) for noun in nouns)
-    return None if is_prose and match.score < MIN_COMMON_WORD_SCORE else match
+    is_weak = match.score < MIN_COMMON_WORD_SCORE and match.get_penalty(query) > MAX_PROSE_PENALTY
+    return None if is_prose and is_weak else match
 
 
 def _join_fillings(phrases: Sequence[Phrase], lexicon: Lexicon) -> list[Phrase]:
@@ -159,7 +172,7 @@ def _choose_spans(phrases: Sequence[Phrase], lexicon: Lexicon) -> list[Sequence[
             if len(span) > 1 and not _can_join(span[0], span[1]):
                 break
             match = _find_match(span, lexicon)
-            if match or len(span) == 1:
+            if len(span) == 1 or (match and not _is_plain_list(span)):
                 score = max(match.score - HEAD_WEIGHT, 0) if match else 0
                 score += _compute_join_bonus(span, match) if match else 0
                 options.append((best[start][0] + score, [*best[start][1], span]))
@@ -179,6 +192,16 @@ def _compute_join_bonus(span: Sequence[Phrase], match: Match) -> float:
             total += DISH_JOIN_BONUS if is_dish else 0
             total += WEIGHED_JOIN_BONUS if span[0].quantity.measure else 0
     return total
+
+
+def _is_plain_list(span: Sequence[Phrase]) -> bool:
+    """Return whether a comma separates foods in `span`, not the fillings of a dish."""
+    for phrase in span[1:]:
+        if phrase.link is Link.COMMA:
+            return len(span[-1].nouns) == 1
+        if phrase.link in _ATTACHING_LINKS:
+            break
+    return False
 
 
 def _can_join(first: Phrase, second: Phrase) -> bool:
@@ -201,7 +224,11 @@ def _match_span(span: Sequence[Phrase], lexicon: Lexicon) -> Matches:
     quality = _rate_match(
         match, build_query(span), [word for word in words if word not in explained]
     )
-    mention = Mention(match.document.food, first.link, first.quantity, words, quality)
+    inner_link = next((phrase.link for phrase in span[1:] if phrase.link in _ATTACHING_LINKS), None)
+    head = _find_head(first.words)
+    mention = Mention(
+        match.document.food, first.link, first.quantity, words, quality, inner_link, head
+    )
     matches = _arrange(mention, others, match)
     unknown = [word for word in words if _is_unknown(word, lexicon)]
     if unknown and is_eaten:
@@ -288,8 +315,7 @@ def _is_descriptive(other: Mention, mention: Mention, own_words: Sequence[Token]
         if (
             role in _FLAVORED_ROLES
             or is_seasoning
-            or (mention.quantity.has_amount
-            and role is not Role.DISH)
+            or (mention.quantity.has_amount and role is not Role.DISH)
         ):
             return True
     is_class = len(other.words) == 1 and other.words[0].stem in _CLASS_STEMS
@@ -310,5 +336,5 @@ def _rate_match(match: Match, query: Query, words: Sequence[Token]) -> float:
     ]
     matched_weight = sum(weight for weight, is_matched in weights if is_matched)
     missed_weight = sum(weight for weight, is_matched in weights if not is_matched)
-    penalty = sum(cost for term, cost in match.document.penalties.items() if term not in query)
+    penalty = match.get_penalty(query)
     return matched_weight / (matched_weight + 0.5 * missed_weight + 0.5 * penalty + 1e-9)

@@ -119,11 +119,9 @@ def _build_phrase(link: Link, run: Sequence[Token]) -> Phrase:
         is_counted = (index > 0 and run[index - 1].kind is Kind.NUMBER) or any(
             following.text == "of" for following in run[index + 1 : index + 2]
         )
-        if token.kind in (Kind.NOUN, Kind.MODIFIER):
+        if token.kind in (Kind.NOUN, Kind.MODIFIER) or (token.kind is Kind.UNIT and has_noun and not is_counted):
             words.append(token)
-        elif (token.kind is Kind.SIZE and _describes_next_word(run[index:])) or (
-            token.kind is Kind.UNIT and has_noun and not is_counted
-        ):
+        elif token.kind is Kind.SIZE and _describes_next_word(run[index:]):
             words.append(replace(token, kind=Kind.MODIFIER))
         else:
             quantity_tokens.append(token)

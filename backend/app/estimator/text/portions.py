@@ -89,7 +89,11 @@ def _find_named_unit(mention: Mention) -> str | None:
     units = {stem_word(unit): unit for unit in food.portions}
     for word in reversed(mention.words):
         is_trailing_unit = word.kind is Kind.UNIT
-        if word.stem in units and (quantity.is_stated or is_trailing_unit or word.text == "whole"):
+        if (
+            word.stem in units
+            and not quantity.size
+            and (quantity.is_stated or is_trailing_unit or word.text == "whole")
+        ):
             is_whole_grain = word.text == "whole" and word is not mention.words[0]
             if not is_whole_grain:
                 return units[word.stem]
@@ -146,7 +150,7 @@ def _resolve_items(mention: Mention, count: float, host: Food | None) -> Serving
 def _find_item_unit(mention: Mention, count: float) -> str | None:
     """Return the unit of one item of the food, or None if the count refers to whole portions."""
     food = mention.food
-    is_plural = _is_plural(mention)
+    is_plural = mention.is_plural
     if count <= 1 and is_plural and food.default.amount > 1:
         return None
     if count < 1 and "whole" in food.portions and food.default.unit in ("slice", "piece"):
@@ -171,7 +175,7 @@ def _resolve_unstated(mention: Mention) -> Serving:
     if is_bulk_unit(serving.unit) or serving.amount != 1:
         return serving
     is_small_item = food.get_kcal(serving.grams) <= MAX_PLURAL_ITEM_KCAL
-    if _is_plural(mention) and not food.name.endswith("s") and is_small_item:
+    if mention.is_plural and not food.name.endswith("s") and is_small_item:
         return serving.scale(2)
     return serving
 
@@ -187,8 +191,3 @@ def resolve_addition(food: Food, host: Food) -> Serving:
     serving = build_serving(food, food.default, Basis.TYPICAL)
     is_filling = food.group.role is Role.FILLING and host.group.role is Role.DISH
     return serving.scale(SIDE_PORTION_FACTOR).round_amount() if is_filling else serving
-
-
-def _is_plural(mention: Mention) -> bool:
-    text = mention.words[-1].text if mention.words else ""
-    return text.endswith("s") and not text.endswith(("ss", "us"))

@@ -1,12 +1,13 @@
 """The word lists and unit tables of `data/`, which describe each of them."""
 
-import tomllib
 from collections.abc import Mapping
 from pathlib import Path
 
+import rtoml
+
 _DATA_DIRECTORY = Path(__file__).parent / "data"
-_words = tomllib.loads((_DATA_DIRECTORY / "words.toml").read_text(encoding="utf-8"))
-_quantities = tomllib.loads((_DATA_DIRECTORY / "quantities.toml").read_text(encoding="utf-8"))
+_words = rtoml.load(_DATA_DIRECTORY / "words.toml")
+_quantities = rtoml.load(_DATA_DIRECTORY / "quantities.toml")
 
 FILLERS: frozenset[str] = frozenset(_words["fillers"])
 WEAK_MODIFIERS: frozenset[str] = frozenset(_words["weak_modifiers"])
