@@ -13,5 +13,5 @@ def create_database_engine(database_url: str, pool_size: int = 5) -> AsyncEngine
         max_overflow=0,
         # Statement parameters hold meal text and weights, which must not reach the logs.
         hide_parameters=True,
-        connect_args={"timeout": CONNECT_TIMEOUT_SECONDS},
+        connect_args={"server_settings": {"timezone": "UTC"}, "timeout": CONNECT_TIMEOUT_SECONDS},
     )

@@ -1,6 +1,7 @@
 """Session tokens and sign-in code hashes, both keyed with `SECRET_KEY`."""
 
 import hmac
+from functools import lru_cache
 from uuid import UUID
 
 import jwt
@@ -16,7 +17,9 @@ def encode_session_token(session_id: UUID, secret_key: SecretStr) -> str:
     return jwt.encode({"sid": str(session_id)}, _load_key(secret_key), ALGORITHM)
 
 
+@lru_cache(maxsize=10_000)
 def decode_session_token(token: str, secret_key: SecretStr) -> UUID:
+    """Cached, since the result never changes; revocation is checked against the session row."""
     try:
         claims = jwt.decode(token, _load_key(secret_key), [ALGORITHM], options={"require": ["sid"]})
     except jwt.InvalidTokenError as error:

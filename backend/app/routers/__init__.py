@@ -22,17 +22,18 @@ api_router = APIRouter(
     responses={"4XX": {"model": ErrorResponse}, "503": {"model": ErrorResponse}},
     generate_unique_id_function=lambda route: route.name,
 )
-api_router.include_router(auth.router)
+# Routes are tried in order, so the busiest routers come first.
+api_router.include_router(meals.router)
+api_router.include_router(sync.router)
 api_router.include_router(circle.router)
+api_router.include_router(auth.router)
 api_router.include_router(events.router)
 api_router.include_router(foods.router)
 api_router.include_router(guides.router)
 api_router.include_router(health.router)
-api_router.include_router(meals.router)
 api_router.include_router(media.router)
 api_router.include_router(pages.router)
 api_router.include_router(profile.router)
 api_router.include_router(push.router)
 api_router.include_router(subscriptions.router)
-api_router.include_router(sync.router)
 api_router.include_router(weights.router)

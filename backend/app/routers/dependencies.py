@@ -24,30 +24,31 @@ async def get_runtime(connection: HTTPConnection) -> Runtime:
 AppRuntime = Annotated[Runtime, Depends(get_runtime)]
 
 
-async def open_database_session(runtime: AppRuntime) -> AsyncIterator[AsyncSession]:
+# Every request resolves the dependencies below, and each `Depends` costs time, so they read the
+# runtime from the request instead of declaring it.
+
+
+async def open_database_session(request: Request) -> AsyncIterator[AsyncSession]:
     """Services commit their own changes; anything uncommitted is rolled back."""
-    async with runtime.create_session() as db:
+    async with (await get_runtime(request)).create_session() as db:
         yield db
 
 
 Database = Annotated[AsyncSession, Depends(open_database_session, scope="function")]
+Credentials = Annotated[HTTPAuthorizationCredentials | None, Depends(bearer_scheme)]
 
 
-async def get_identity(
-    db: Database,
-    runtime: AppRuntime,
-    credentials: Annotated[HTTPAuthorizationCredentials | None, Depends(bearer_scheme)],
-) -> Identity:
+async def get_identity(request: Request, db: Database, credentials: Credentials) -> Identity:
     if credentials is None:
         raise UnauthorizedError
-    return await authenticate_token(db, runtime, credentials.credentials)
+    return await authenticate_token(db, await get_runtime(request), credentials.credentials)
 
 
 CurrentIdentity = Annotated[Identity, Depends(get_identity)]
 
 
-async def get_user_id(identity: CurrentIdentity) -> UUID:
-    return identity.user_id
+async def get_user_id(request: Request, db: Database, credentials: Credentials) -> UUID:
+    return (await get_identity(request, db, credentials)).user_id
 
 
 CurrentUserId = Annotated[UUID, Depends(get_user_id)]

@@ -1,4 +1,3 @@
-from collections.abc import Sequence
 from uuid import UUID
 
 from fastapi import APIRouter
@@ -14,14 +13,16 @@ from app.schemas.meals import (
     MealUpdate,
     NewMeal,
 )
-from app.services import estimate_requests, meals
+from app.services import estimate_requests, meal_reads, meals
 
 router = APIRouter(prefix="/meals", tags=["meals"])
 
 
-@router.get("", response_model=list[MealResponse])
-async def list_meals(date: CalendarDate, db: Database, user_id: CurrentUserId) -> Sequence[Meal]:
-    return await meals.list_meals(db, user_id, date)
+@router.get("")
+async def list_meals(
+    date: CalendarDate, db: Database, user_id: CurrentUserId
+) -> list[MealResponse]:
+    return await meal_reads.list_meals(db, user_id, date)
 
 
 @router.post("", response_model=MealResponse)

@@ -1,10 +1,7 @@
 """Creating, changing and deleting meals."""
 
-from collections.abc import Sequence
-from datetime import date
 from uuid import UUID
 
-from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from app.models import Food, Meal
@@ -22,15 +19,6 @@ from app.services.meal_changes import (
 )
 from app.services.photos import attach_photo, detach_photo
 from app.services.portions import scale_food
-
-
-async def list_meals(db: AsyncSession, user_id: UUID, local_date: date) -> Sequence[Meal]:
-    meals = await db.scalars(
-        select(Meal)
-        .where(Meal.user_id == user_id, Meal.local_date == local_date)
-        .order_by(Meal.created_at)
-    )
-    return meals.unique().all()
 
 
 async def create_meal(db: AsyncSession, runtime: Runtime, user_id: UUID, body: NewMeal) -> Meal:

@@ -4,7 +4,7 @@ from dataclasses import dataclass
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import delete, select, update
+from sqlalchemy import bindparam, delete, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from app.core.clock import get_current_time
@@ -18,6 +18,8 @@ from app.services.sign_in_codes import consume_code
 
 SESSION_LIFETIME = timedelta(days=90)
 RENEWAL_INTERVAL = timedelta(days=1)
+
+_SESSION_BY_ID = select(UserSession.__table__).where(UserSession.id == bindparam("session_id"))
 
 
 @dataclass(frozen=True)
@@ -50,16 +52,15 @@ async def create_session(db: AsyncSession, runtime: Runtime, user: User) -> Sess
 async def authenticate_token(db: AsyncSession, runtime: Runtime, token: str) -> Identity:
     """Deletion and suspension delete the user's sessions, so the session row alone decides."""
     session_id = decode_session_token(token, runtime.settings.secret_key)
-    is_this_session = UserSession.id == session_id
-    session = (
-        await db.execute(select(UserSession.user_id, UserSession.expires_at).where(is_this_session))
-    ).first()
+    session = (await db.execute(_SESSION_BY_ID, {"session_id": session_id})).first()
     now = get_current_time()
     if session is None or session.expires_at <= now:
         raise UnauthorizedError
     if session.expires_at < now + SESSION_LIFETIME - RENEWAL_INTERVAL:
         await db.execute(
-            update(UserSession).where(is_this_session).values(expires_at=now + SESSION_LIFETIME)
+            update(UserSession)
+            .where(UserSession.id == session_id)
+            .values(expires_at=now + SESSION_LIFETIME)
         )
         await db.commit()
     return Identity(session_id=session_id, user_id=session.user_id)

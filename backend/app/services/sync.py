@@ -4,16 +4,35 @@ from collections.abc import Sequence
 from typing import TypeVar
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, literal, select, union_all
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from app.models import Guide, Meal, Tombstone, WeightEntry
 from app.schemas.sync import SyncPage
+from app.services.meal_reads import list_changed_meals
 from app.services.profiles import get_profile, get_user
 
-PAGE_SIZE = 200
+PAGE_SIZE = 300
 
-PagedRow = TypeVar("PagedRow", Meal, WeightEntry, Tombstone)
+Row = TypeVar("Row", Guide, WeightEntry, Tombstone)
+
+_NEXT_CHANGES = (
+    union_all(
+        *(
+            select(model.revision, literal(model.__tablename__).label("table_name"))
+            .where(
+                model.user_id == bindparam("user_id"),
+                model.revision > bindparam("cursor"),
+                model.revision <= bindparam("latest_revision"),
+            )
+            .order_by(model.revision)
+            .limit(bindparam("page_size"))
+            for model in (Meal, WeightEntry, Tombstone, Guide)
+        )
+    )
+    .order_by("revision")
+    .limit(bindparam("page_size"))
+)
 
 
 async def get_sync_page(db: AsyncSession, user_id: UUID, cursor: int) -> SyncPage:
@@ -24,38 +43,34 @@ async def get_sync_page(db: AsyncSession, user_id: UUID, cursor: int) -> SyncPag
     """
     user = await get_user(db, user_id)
     latest_revision = user.revision
-    meals = await _list_changed_rows(db, Meal, user_id, cursor, latest_revision)
-    weights = await _list_changed_rows(db, WeightEntry, user_id, cursor, latest_revision)
-    tombstones = await _list_changed_rows(db, Tombstone, user_id, cursor, latest_revision)
-    guides = await db.scalars(
-        select(Guide).where(Guide.user_id == user_id, Guide.revision > cursor)
-    )
+    parameters = {
+        "user_id": user_id,
+        "cursor": cursor,
+        "latest_revision": latest_revision,
+        "page_size": PAGE_SIZE,
+    }
+    changes = (await db.execute(_NEXT_CHANGES, parameters)).all()
+    next_cursor = changes[-1].revision if len(changes) == PAGE_SIZE else latest_revision
+    changed_tables = {change.table_name for change in changes}
 
-    truncated_revisions = [
-        rows[-1].revision for rows in (meals, weights, tombstones) if len(rows) == PAGE_SIZE
-    ]
-    next_cursor = min(truncated_revisions, default=latest_revision)
+    async def list_rows(model: type[Row], last_revision: int) -> Sequence[Row]:
+        is_covered_by_changes = last_revision == next_cursor
+        if is_covered_by_changes and model.__tablename__ not in changed_tables:
+            return []
+        is_in_page = model.revision.between(cursor + 1, last_revision)
+        return (await db.scalars(select(model).where(model.user_id == user_id, is_in_page))).all()
+
+    tombstones = await list_rows(Tombstone, next_cursor)
     return SyncPage.model_validate(
         {
             "cursor": next_cursor,
             "has_more": next_cursor < latest_revision,
             "profile": await get_profile(db, user_id),
-            "guides": guides.all(),
-            "meals": [meal for meal in meals if meal.revision <= next_cursor],
-            "weights": [entry for entry in weights if entry.revision <= next_cursor],
+            # Today needs the latest guide from the first page on.
+            "guides": await list_rows(Guide, latest_revision),
+            "meals": await list_changed_meals(db, user_id, cursor, next_cursor),
+            "weights": await list_rows(WeightEntry, next_cursor),
             "deleted_meal_ids": [row.entity_id for row in tombstones if row.kind == "meal"],
             "deleted_weight_ids": [row.entity_id for row in tombstones if row.kind == "weight"],
         }
     )
-
-
-async def _list_changed_rows(
-    db: AsyncSession, model: type[PagedRow], user_id: UUID, cursor: int, latest_revision: int
-) -> Sequence[PagedRow]:
-    rows = await db.scalars(
-        select(model)
-        .where(model.user_id == user_id, model.revision > cursor, model.revision <= latest_revision)
-        .order_by(model.revision)
-        .limit(PAGE_SIZE)
-    )
-    return rows.unique().all()
