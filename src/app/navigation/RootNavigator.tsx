@@ -1,14 +1,20 @@
 import { createStackNavigator } from '@react-navigation/stack';
 import { useAccountStore } from '../../store/accountStore';
 import { useSessionStore } from '../../store/sessionStore';
+import { AddFoodScreen } from '../screens/AddFood/AddFoodScreen';
 import { AddMealScreen } from '../screens/AddMeal/AddMealScreen';
+import { CaptureScreen } from '../screens/Capture/CaptureScreen';
+import { EditFoodScreen } from '../screens/EditFood/EditFoodScreen';
 import { GuideSetupScreen } from '../screens/Guide/GuideSetupScreen';
 import { GuidesScreen } from '../screens/Guide/GuidesScreen';
+import { ManualMealScreen } from '../screens/ManualMeal/ManualMealScreen';
+import { MealDetailScreen } from '../screens/MealDetail/MealDetailScreen';
 import { PaywallScreen } from '../screens/Paywall/PaywallScreen';
 import { SettingsScreen } from '../screens/Settings/SettingsScreen';
 import { CodeScreen } from '../screens/SignIn/CodeScreen';
 import { WelcomeScreen } from '../screens/SignIn/WelcomeScreen';
 import { SourcesScreen } from '../screens/Sources/SourcesScreen';
+import { TypeMealScreen } from '../screens/TypeMeal/TypeMealScreen';
 import { WeightEntryScreen } from '../screens/Weight/WeightEntryScreen';
 import { modalOptions, overlayOptions, screenOptions } from './screenOptions';
 import { TabNavigator } from './TabNavigator';
@@ -38,6 +44,12 @@ export function RootNavigator() {
         <Stack.Group>
           <Stack.Screen name="Tabs" component={TabNavigator} />
           <Stack.Screen name="AddMeal" component={AddMealScreen} options={overlayOptions} />
+          <Stack.Screen name="TypeMeal" component={TypeMealScreen} options={modalOptions} />
+          <Stack.Screen name="Capture" component={CaptureScreen} options={modalOptions} />
+          <Stack.Screen name="ManualMeal" component={ManualMealScreen} options={modalOptions} />
+          <Stack.Screen name="MealDetail" component={MealDetailScreen} />
+          <Stack.Screen name="AddFood" component={AddFoodScreen} options={modalOptions} />
+          <Stack.Screen name="EditFood" component={EditFoodScreen} options={modalOptions} />
           <Stack.Screen name="WeightEntry" component={WeightEntryScreen} options={modalOptions} />
           <Stack.Screen name="Guides" component={GuidesScreen} />
           <Stack.Screen name="Settings" component={SettingsScreen} />

@@ -29,6 +29,8 @@ export type RootStackParamList = {
   /** With `mealId`, gives numbers to that failed or rejected meal instead of creating one. */
   ManualMeal: (Partial<MealPlacement> & { name?: string; mealId?: string }) | undefined;
   MealDetail: { mealId: string };
+  /** `resolvedText` is the meal's unmatched text that the new food accounts for. */
+  AddFood: { mealId: string; resolvedText?: string };
   EditFood: { mealId: string; foodId: string };
 };
 

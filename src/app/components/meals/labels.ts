@@ -2,7 +2,12 @@ import { format, parse } from 'date-fns';
 import { getCalendars } from 'expo-localization';
 import type { Meal, Nutrients } from '../../../api/types';
 import { i18n } from '../../../i18n';
-import { type LocalDate, parseLocalDate, shiftLocalDate } from '../../../utils/dates';
+import {
+  formatShortDate,
+  type LocalDate,
+  parseLocalDate,
+  shiftLocalDate,
+} from '../../../utils/dates';
 import { formatNumber } from '../../../utils/numbers';
 
 export function getMealTitle(meal: Pick<Meal, 'name' | 'text'>): string {
@@ -25,7 +30,7 @@ export function formatSlotAndTime({ slot, localTime }: Pick<Meal, 'slot' | 'loca
 export function formatDay(date: LocalDate, today: LocalDate): string {
   if (date === today) return i18n.t('common.today');
   if (date === shiftLocalDate(today, -1)) return i18n.t('common.yesterday');
-  return formatWeekdayAndDate(date);
+  return `${format(parseLocalDate(date), 'EEEE')}, ${formatShortDate(date, today)}`;
 }
 
 export function formatWeekdayAndDate(date: LocalDate): string {

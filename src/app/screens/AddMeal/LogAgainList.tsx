@@ -1,0 +1,89 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { MealPlacement } from '../../../store/mealActions';
+import { type LocalMeal, useMeals } from '../../../store/mealQueries';
+import { useToday } from '../../../store/todayStore';
+import { shiftLocalDate } from '../../../utils/dates';
+import { sumNutrients } from '../../../utils/nutrients';
+import { selectRepeatableMeals } from '../../../utils/repeatableMeals';
+import { Card, Icon, SectionHeader, Text } from '../../components';
+import { getMealTitle, MealThumbnail } from '../../components/meals';
+import { formatNutrients } from '../../components/meals/labels';
+import { logMealAgain } from '../../components/meals/logAgain';
+import { useReturnToMeals, useSubmission } from '../../components/meals/saving';
+import { createStyles, radii, sizes, spacing } from '../../styles/theme';
+
+const HISTORY_DAY_COUNT = 60;
+
+export function LogAgainList({ placement }: { placement: MealPlacement }) {
+  const { t } = useTranslation();
+  const today = useToday();
+  const returnToMeals = useReturnToMeals();
+  const { submit } = useSubmission();
+  const { data: history } = useMeals({
+    from: shiftLocalDate(today, -HISTORY_DAY_COUNT),
+    to: today,
+  });
+  if (history === undefined) return null;
+  const meals = selectRepeatableMeals(history, placement.slot);
+
+  async function logAndClose(meal: LocalMeal): Promise<boolean> {
+    const isSaved = await logMealAgain(meal, placement);
+    if (isSaved) returnToMeals(placement);
+    return isSaved;
+  }
+
+  return (
+    <>
+      <SectionHeader title={t('meals.add.logAgain')} />
+      {meals.length === 0 && <Text color="textSecondary">{t('meals.add.logAgainEmpty')}</Text>}
+      {meals.map((meal) => (
+        <LogAgainRow key={meal.id} meal={meal} onPress={() => submit(() => logAndClose(meal))} />
+      ))}
+    </>
+  );
+}
+
+function LogAgainRow({ meal, onPress }: { meal: LocalMeal; onPress: () => void }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const name = getMealTitle(meal);
+  const totals = t('meals.kcalAndProtein', formatNutrients(sumNutrients(meal.foods)));
+  return (
+    <Card
+      aria-label={t('meals.add.logAgainLabel', { name, totals })}
+      onPress={onPress}
+      style={styles.row}
+    >
+      <MealThumbnail meal={meal} />
+      <View style={styles.labels}>
+        <Text variant="bodyStrong" numberOfLines={2}>
+          {name}
+        </Text>
+        <Text variant="caption">{totals}</Text>
+      </View>
+      <View style={styles.addIcon}>
+        <Icon name="add" size={22} color="primaryText" />
+      </View>
+    </Card>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    padding: 10,
+    paddingRight: 14,
+  },
+  labels: { flex: 1 },
+  addIcon: {
+    width: sizes.touchTarget,
+    height: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.pill,
+    backgroundColor: colors.primaryContainer,
+  },
+}));
