@@ -1,4 +1,9 @@
-import { QueryClient, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import {
+  QueryClient,
+  useQuery,
+  type UseQueryOptions,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 import { readDatabase } from '../database/connection';
 import type { SqlConnection } from '../database/types';
 
@@ -14,11 +19,13 @@ export const queryClient = new QueryClient({
 export function useLocalQuery<Result>(
   key: readonly unknown[],
   read: (sql: SqlConnection) => Promise<Result>,
+  options?: Pick<UseQueryOptions<Result>, 'placeholderData'>,
 ): UseQueryResult<Result> {
   return useQuery({
     queryKey: ['local', ...key],
     queryFn: () => readDatabase(read),
     staleTime: Infinity,
+    ...options,
   });
 }
 

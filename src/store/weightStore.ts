@@ -1,5 +1,5 @@
 /** The weight log. Each change works offline, and resolves once it is stored and visible. */
-import type { UseQueryResult } from '@tanstack/react-query';
+import { keepPreviousData, type UseQueryResult } from '@tanstack/react-query';
 import type { Schemas } from '../api/types';
 import { readDatabase } from '../database/connection';
 import type { DateRange } from '../database/datedTable';
@@ -10,9 +10,16 @@ import { useLocalQuery } from './queries';
 
 export type { LocalWeight };
 
-/** Newest first; with `limit`, only that many. */
-export function useWeights(range: DateRange, limit?: number): UseQueryResult<LocalWeight[]> {
-  return useLocalQuery(['weights', range, limit], (sql) => listSortedWeights(sql, range, limit));
+/** Newest first. */
+export function useWeights(range: DateRange): UseQueryResult<LocalWeight[]> {
+  return useLocalQuery(['weights', range], (sql) => listSortedWeights(sql, range));
+}
+
+/** Newest first. When `limit` grows, the previous result stays until the longer one is read. */
+export function useNewestWeights(limit: number): UseQueryResult<LocalWeight[]> {
+  return useLocalQuery(['newestWeights', limit], (sql) => listSortedWeights(sql, {}, limit), {
+    placeholderData: keepPreviousData,
+  });
 }
 
 export function readWeights(): Promise<LocalWeight[]> {

@@ -1,4 +1,5 @@
-import { addDays, format, parseISO } from 'date-fns';
+import { addDays, format, isSameYear, parseISO } from 'date-fns';
+import { millisecondsInDay } from 'date-fns/constants';
 import type { MealSlot } from '../api/types';
 
 /** A calendar date as `YYYY-MM-DD`. It has no time zone, and sorts as text. */
@@ -15,6 +16,17 @@ export function parseLocalDate(localDate: LocalDate): Date {
 
 export function shiftLocalDate(localDate: LocalDate, dayCount: number): LocalDate {
   return formatLocalDate(addDays(parseLocalDate(localDate), dayCount));
+}
+
+/** Negative when `to` precedes `from`. Both parse as UTC, where every day has 24 hours. */
+export function countDaysBetween(from: LocalDate, to: LocalDate): number {
+  return (Date.parse(to) - Date.parse(from)) / millisecondsInDay;
+}
+
+/** "Jan 8", with the year when it is not that of `today`. */
+export function formatShortDate(localDate: LocalDate, today: LocalDate): string {
+  const date = parseLocalDate(localDate);
+  return format(date, isSameYear(date, parseLocalDate(today)) ? 'MMM d' : 'MMM d, yyyy');
 }
 
 export function getDefaultSlot(now: Date): MealSlot {

@@ -28,6 +28,10 @@ export function sumMeals(meals: Meal[]): Nutrients {
   );
 }
 
+export function divideNutrients(nutrients: Nutrients, divisor: number): Nutrients {
+  return buildNutrients((key) => nutrients[key] / divisor);
+}
+
 /** Scales weight and nutrients; the caller sets `amount`. */
 export function scaleFood(food: Food, factor: number): Food {
   return {

@@ -63,7 +63,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
           playSelectionHaptic();
           navigation.navigate(
             'AddMeal',
-            selectedRoute.name === 'Diary' ? selectedRoute.params : undefined,
+            selectedRoute?.name === 'Diary' ? selectedRoute.params : undefined,
           );
         }}
         style={styles.slot}

@@ -1,0 +1,66 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import type { LocalMeal } from '../../../store/mealQueries';
+import { useIsOffline } from '../../../store/syncStore';
+import type { LocalDate } from '../../../utils/dates';
+import { Button, EmptyState, SectionHeader, Skeleton } from '../../components';
+import { useIsHistoryComplete } from '../../components/HistoryDownloadNotice';
+import { DayTotals, formatDay, MealRow } from '../../components/meals';
+import { radii } from '../../styles/theme';
+import { getDailyAverage } from './average';
+import { AverageCard } from './AverageCard';
+
+interface DiaryDayProps {
+  /** Those of `date` and of at least the seven days before it. */
+  meals: LocalMeal[];
+  date: LocalDate;
+  today: LocalDate;
+}
+
+export function DiaryDay({ meals, date, today }: DiaryDayProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isOffline = useIsOffline();
+  const isHistoryComplete = useIsHistoryComplete();
+  const dayMeals = meals.filter((meal) => meal.localDate === date);
+  const average = isHistoryComplete ? getDailyAverage(meals, date, today) : null;
+  if (dayMeals.length === 0 && !isHistoryComplete && !isOffline) return <DiaryDaySkeleton />;
+
+  const addButton = (
+    <Button
+      variant="tonal"
+      icon="add"
+      label={t('diary.addMeal')}
+      onPress={() => navigation.navigate('AddMeal', { localDate: date })}
+    />
+  );
+  return (
+    <>
+      {dayMeals.length > 0 && <DayTotals meals={dayMeals} date={date} />}
+      <SectionHeader title={formatDay(date, today)} />
+      {dayMeals.map((meal) => (
+        <MealRow key={meal.id} meal={meal} />
+      ))}
+      {dayMeals.length === 0 && isHistoryComplete ? (
+        <EmptyState icon="book" title={t(date === today ? 'diary.emptyToday' : 'diary.empty')}>
+          {addButton}
+        </EmptyState>
+      ) : (
+        addButton
+      )}
+      {average && <AverageCard average={average} />}
+    </>
+  );
+}
+
+export function DiaryDaySkeleton() {
+  return (
+    <>
+      <Skeleton height={144} borderRadius={radii.hero} />
+      <Skeleton height={80} />
+      <Skeleton height={28} width="45%" />
+      <Skeleton height={74} />
+      <Skeleton height={74} />
+    </>
+  );
+}
