@@ -1,3 +1,4 @@
+from app.estimator.naming import join_food_names
 from app.models import Meal
 
 
@@ -5,4 +6,4 @@ def refresh_meal_name(meal: Meal) -> None:
     """Derive the name from the foods, unless the user has named the meal."""
     if meal.name_edited or not meal.foods:
         return
-    meal.name = " and ".join(food.name for food in meal.foods[:2])
+    meal.name = join_food_names([(food.name, food.kcal) for food in meal.foods])

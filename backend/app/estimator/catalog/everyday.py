@@ -161,6 +161,7 @@ def _build_uncooked_food(cooked: Food, row: UsdaRow) -> Food:
         aliases=tuple(f"{state} {name}" for state in ("raw", "dry") for name in names),
         accompaniments=(),
         addition=None,
+        is_uncooked_form=True,
     )
 
 

@@ -69,6 +69,7 @@ class Food:
     addition: Portion | None = None
     """The portion as a topping, filling or side of another food."""
     has_variable_portion: bool = False
+    is_uncooked_form: bool = False
 
     def get_grams(self, portion: Portion) -> float:
         """Return the weight of `portion`, whose unit is `g` or a key of `portions`."""

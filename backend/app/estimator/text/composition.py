@@ -135,11 +135,11 @@ def _inherit_link(mention: Mention, previous_link: Link) -> Link:
     if previous_link is Link.NOT:
         is_continued = is_topping and not quantity.is_stated and mention.link is Link.AND
         return Link.NOT if is_continued else mention.link
-    is_topping = is_topping or mention.food.addition is not None
+    is_topping = is_topping or group.role is Role.STAPLE or mention.food.addition is not None
     if previous_link is Link.WITH and is_topping and not quantity.has_article:
         return Link.WITH
     if previous_link is Link.INSIDE and not quantity.has_article:
-        return Link.INSIDE if is_topping or group.role is Role.STAPLE else mention.link
+        return Link.INSIDE if is_topping else mention.link
     if group.role is Role.CONDIMENT or (group.name == "milk" and mention.link is Link.AND):
         return mention.link if quantity.is_stated else Link.WITH
     return mention.link
@@ -160,6 +160,8 @@ def _is_addition(food: Food, host: Food) -> bool:
     """Return whether `food` goes in or on `host`; a drink or a dish beside it does not."""
     if food.group.role is Role.DRINK:
         return food.group.name in host.group.additions or host.group.role is Role.DRINK
+    if food.group.role is Role.STAPLE:
+        return host.group.role is not Role.DRINK
     return food.group.role is not Role.DISH
 
 

@@ -36,7 +36,7 @@ def build_food(item: Item, corrections: Corrections, lexicon: Lexicon) -> Estima
         grams=serving.grams,
         nutrients=food.nutrients.scale(serving.grams / 100),
         confidence=confidence.compute_food_confidence(item),
-        alternatives=find_alternatives(food.name, food.group.name, lexicon),
+        alternatives=find_alternatives(food.name, food.group, lexicon),
         unit_grams=list_units(food, serving.unit, serving.unit_grams),
         source=food.source,
         is_implausible=confidence.is_implausible(item),

@@ -1,15 +1,14 @@
 """An inverted index that finds the food that best explains a set of weighted terms."""
 
 from collections import defaultdict
-from collections.abc import Iterable, Mapping
+from collections.abc import Collection, Iterable, Mapping
 from dataclasses import dataclass
 
 import numpy as np
-from numpy.typing import NDArray
 
 from app.estimator.text.documents import Document
 
-OPTIONAL_TERM_CREDIT = 0.8
+OPTIONAL_TERM_CREDIT = 0.7
 
 Query = Mapping[str, float]
 """Search terms and their weights."""
@@ -54,31 +53,19 @@ class SearchIndex:
     def get_words(self) -> list[str]:
         return [term for term in self._postings if term.isalpha()]
 
-    def find_best(self, query: Query, nouns: Iterable[str]) -> Match | None:
+    def find_best(self, query: Query, nouns: Collection[str]) -> Match | None:
         """Return the best document among those that have at least one of `nouns`."""
-        indexes, scores = self._score(query, nouns)
-        if not len(indexes):
-            return None
-        best = scores.argmax()
-        return Match(self._documents[indexes[best]], float(scores[best]))
-
-    def find_top(self, query: Query, nouns: Iterable[str], limit: int) -> list[Match]:
-        indexes, scores = self._score(query, nouns)
-        order = np.argsort(-scores, kind="stable")[:limit]
-        return [Match(self._documents[indexes[rank]], float(scores[rank])) for rank in order]
-
-    def _score(
-        self, query: Query, nouns: Iterable[str]
-    ) -> tuple[NDArray[np.intp], NDArray[np.float32]]:
         scores = self._base_scores.copy()
         has_noun = np.zeros(len(scores), dtype=np.bool_)
-        noun_terms = set(nouns)
         for term, weight in query.items():
             if term in self._postings:
                 indexes, credits, penalties = self._postings[term].reshape(-1, 3).T
                 positions = indexes.astype(np.intp)
                 scores[positions] += weight * credits + penalties
-                if term in noun_terms:
+                if term in nouns:
                     has_noun[positions[credits == 1]] = True
         candidates = np.flatnonzero(has_noun)
-        return candidates, scores[candidates]
+        if not len(candidates):
+            return None
+        best = candidates[scores[candidates].argmax()]
+        return Match(self._documents[best], float(scores[best]))

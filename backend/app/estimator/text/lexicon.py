@@ -26,6 +26,8 @@ from app.estimator.text.words import (
 class Lexicon:
     foods_by_name: Mapping[str, Food]
     """Keyed by case-folded name or alias. Of foods that share one, the first by `Dataset`."""
+    everyday_foods: Mapping[Food, tuple[str, ...]]
+    """In the order of the data files, each with the stems of its name."""
     index: SearchIndex
     speller: Speller
     protected_names: PhraseTable[bool]
@@ -69,6 +71,9 @@ def _build_lexicon() -> Lexicon:
     known_stems = [*index.get_words(), *map(stem_word, vocabulary.FILLERS)]
     return Lexicon(
         foods_by_name=foods_by_name,
+        everyday_foods={
+            food: stem_name(food.name) for food in foods if food.dataset is Dataset.EVERYDAY
+        },
         index=index,
         speller=Speller(_count_spelling_targets(everyday_names), known_stems),
         protected_names=PhraseTable(dict.fromkeys(_find_protected_names(everyday_names), True)),

@@ -28,6 +28,7 @@ class Link(StrEnum):
     NOT = "not"
 
 
+ATTACHING_LINKS = (Link.WITH, Link.INSIDE)
 _PARENTHESIS_LINKS = {"open": Link.INSIDE, "close": Link.COMMA}
 
 
@@ -119,7 +120,9 @@ def _build_phrase(link: Link, run: Sequence[Token]) -> Phrase:
         is_counted = (index > 0 and run[index - 1].kind is Kind.NUMBER) or any(
             following.text == "of" for following in run[index + 1 : index + 2]
         )
-        if token.kind in (Kind.NOUN, Kind.MODIFIER) or (token.kind is Kind.UNIT and has_noun and not is_counted):
+        if token.kind in (Kind.NOUN, Kind.MODIFIER) or (
+            token.kind is Kind.UNIT and has_noun and not is_counted
+        ):
             words.append(token)
         elif token.kind is Kind.SIZE and _describes_next_word(run[index:]):
             words.append(replace(token, kind=Kind.MODIFIER))

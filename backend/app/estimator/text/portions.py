@@ -84,7 +84,7 @@ def _resolve_measure(food: Food, measure: Portion) -> Serving:
 
 
 def _find_named_unit(mention: Mention) -> str | None:
-    """Return a unit among the food's words: the slice of "pizza slice", the egg of "3 egg omelet"."""
+    """Return a unit among the food's words, such as the egg of "3 egg omelet"."""
     food, quantity = mention.food, mention.quantity
     units = {stem_word(unit): unit for unit in food.portions}
     for word in reversed(mention.words):
@@ -144,7 +144,9 @@ def _resolve_items(mention: Mention, count: float, host: Food | None) -> Serving
         return Serving(count, size, food.group.portions[size], basis)
     if food.group.role is Role.DRINK or food.default.unit in vocabulary.CONTAINER_UNITS:
         serving = replace(serving, basis=Basis.APPROXIMATE)
-    return serving.scale(count * vocabulary.SIZES.get(size or "", 1))
+    if size in vocabulary.SIZES:
+        serving = serving.scale(vocabulary.SIZES[size]).round_amount()
+    return serving.scale(count)
 
 
 def _find_item_unit(mention: Mention, count: float) -> str | None:
@@ -153,7 +155,11 @@ def _find_item_unit(mention: Mention, count: float) -> str | None:
     is_plural = mention.is_plural
     if count <= 1 and is_plural and food.default.amount > 1:
         return None
-    if count < 1 and "whole" in food.portions and food.default.unit in ("slice", "piece"):
+    if (
+        count < 1
+        and "whole" in food.portions
+        and food.default.unit in ("slice", "piece", "serving")
+    ):
         return "whole"
     is_sized_portion = split_size(food.default.unit)[0] and food.name.endswith("s") and count > 3
     if not is_bulk_unit(food.default.unit) and not (is_sized_portion and "piece" in food.portions):

@@ -5,15 +5,16 @@ from dataclasses import dataclass
 from fractions import Fraction
 
 from app.estimator.catalog.food import Food, Role
+from app.estimator.naming import format_in_sentence
 from app.estimator.text import vocabulary
 from app.estimator.text.composition import Item
-from app.estimator.text.naming import format_in_sentence, pluralize
+from app.estimator.text.naming import format_item_name, pluralize
 from app.estimator.text.portions import Basis, Serving, build_serving
 from app.estimator.text.units import find_unit_grams, is_bulk_unit, split_size
 from app.estimator.types import Question, QuestionOption
 
 MIN_QUESTION_KCAL = 40
-MIN_QUESTION_SHARE = 0.35
+MIN_QUESTION_SHARE = 0.45
 MIN_BOWL_GRAMS = 130
 
 _BOWL_CUPS = {"A small bowl": 1, "A regular bowl": 1.5, "A large bowl": 2.5}
@@ -44,9 +45,8 @@ def choose_question(items: Sequence[Item], settled_names: set[str]) -> PortionQu
     index = max(candidates, key=lambda index: items[index].kcal)
     food = items[index].food
     servings = _list_servings(food)
-    question_word = "many" if food.name.endswith("s") and not food.name.endswith("us") else "much"
     question = Question(
-        text=f"How {question_word} {format_in_sentence(food.name)} did you have?",
+        text=_format_question(items[index], is_counted=next(iter(servings))[0].isdigit()),
         options=tuple(
             QuestionOption(label, _describe_serving(serving, label))
             for label, serving in servings.items()
@@ -54,6 +54,18 @@ def choose_question(items: Sequence[Item], settled_names: set[str]) -> PortionQu
     )
     return PortionQuestion(
         index, question, {label.casefold(): serving for label, serving in servings.items()}
+    )
+
+
+def _format_question(item: Item, is_counted: bool) -> str:
+    name = format_in_sentence(format_item_name(item))
+    head = item.mention.head or item.mention.words[-1]
+    if len(item.mention.words) == 1 and name.endswith(f" {head.text}"):
+        name = head.text  # Someone who typed "rice" is not asked about white rice.
+    if not name.endswith("s") or name.endswith(("ss", "us")):
+        return f"How much {name} did you have?"
+    return (
+        f"How many {name} did you have?" if is_counted else f"How big was your portion of {name}?"
     )
 
 
@@ -69,12 +81,15 @@ def _list_servings(food: Food) -> dict[str, Serving]:
         return {label: _convert(food, ml, "ml") for label, ml in _GLASS_MILLILITERS.items()}
     if default.unit in ("cup", "bowl", "plate") and default.grams >= MIN_BOWL_GRAMS:
         return {label: _convert(food, cups, "cup") for label, cups in _BOWL_CUPS.items()}
-    is_counted = not is_bulk_unit(default.unit) and not split_size(default.unit)[0]
+    is_counted = not is_bulk_unit(default.unit) and (
+        not split_size(default.unit)[0] or default.unit_grams < MIN_BOWL_GRAMS / 2
+    )
+    noun = format_in_sentence(food.name) if split_size(default.unit)[0] else default.unit
     if (is_counted or default.unit in ("handful", "tbsp")) and default.grams < MIN_BOWL_GRAMS * 2:
         step = max(round(default.amount / 2), 1)
         counts = (step, 2 * step, (3 if default.unit_grams > 60 else 4) * step)
         return {
-            f"{count} {_format_unit(default.unit, count)}": default.scale(count / default.amount)
+            f"{count} {_format_unit(noun, count)}": default.scale(count / default.amount)
             for count in counts
         }
     return {label: default.scale(factor) for label, factor in _PORTION_FACTORS.items()}
@@ -94,7 +109,9 @@ def _describe_serving(serving: Serving, label: str) -> str:
 
 
 def _format_unit(unit: str, amount: float) -> str:
-    return unit if amount <= 1 or unit in ("ml", "tbsp", "tsp", "fl oz") else pluralize(unit)
+    if amount <= 1:
+        return unit.removesuffix("s") if not unit.endswith("ss") else unit
+    return unit if unit in ("ml", "tbsp", "tsp", "fl oz") or unit.endswith("s") else pluralize(unit)
 
 
 def _format_amount(amount: float) -> str:

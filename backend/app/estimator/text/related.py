@@ -2,10 +2,9 @@
 
 from functools import lru_cache
 
-from app.estimator.catalog.food import Dataset, Food, Role
+from app.estimator.catalog.food import Food, Group, Role
 from app.estimator.text import vocabulary
 from app.estimator.text.composition import Item, Meal
-from app.estimator.text.documents import format_head_term
 from app.estimator.text.lexicon import Lexicon
 from app.estimator.text.portions import Basis, resolve_addition
 from app.estimator.text.tokens import MODIFIER_STEMS
@@ -15,25 +14,27 @@ MAX_ALTERNATIVES = 4
 MAX_SUGGESTIONS = 2
 MIN_SUGGESTION_KCAL = 20
 MIN_SUGGESTION_SHARE = 0.12
-CANDIDATE_COUNT = 60
 
 
 @lru_cache(maxsize=4096)
-def find_alternatives(name: str, group_name: str, lexicon: Lexicon) -> tuple[str, ...]:
-    """Return foods with a name like `name`, everyday foods of the same group first."""
+def find_alternatives(name: str, group: Group, lexicon: Lexicon) -> tuple[str, ...]:
+    """Return other everyday foods of `group`.
+
+    Foods that share more of the name come first. Data files list common foods first, so their
+    order breaks ties.
+    """
     stems = stem_name(name.split(" with")[0])
-    nouns = [stem for stem in stems if stem not in MODIFIER_STEMS] or stems
-    query = dict.fromkeys(stems, 0.5) | {nouns[-1]: 2, format_head_term(nouns[-1]): 2}
-    foods = [
-        lexicon.get_food(match.document.food.name)
-        for match in lexicon.index.find_top(query, nouns, CANDIDATE_COUNT)
-    ]
-    foods = [food for food in foods if food.dataset in (Dataset.EVERYDAY, Dataset.FNDDS)]
-    foods.sort(
-        key=lambda food: (food.group.name != group_name, food.dataset is not Dataset.EVERYDAY)
-    )
-    names = dict.fromkeys(food.name for food in foods if food.name.casefold() != name.casefold())
-    return tuple(names)[:MAX_ALTERNATIVES]
+    own_food = lexicon.find_food(name)
+    nouns = set(stems) - MODIFIER_STEMS
+    relatives = [food for food in lexicon.everyday_foods if food.group is group]
+    position = relatives.index(own_food) if own_food in relatives else 0
+    ranks = {}
+    for index, food in enumerate(relatives):
+        food_stems = lexicon.everyday_foods[food]
+        shared_count = (food_stems[-1] == stems[-1]) + bool(nouns.intersection(food_stems))
+        if food is not own_food and not food.is_uncooked_form:
+            ranks[food.name] = (-shared_count, index if shared_count else abs(index - position))
+    return tuple(sorted(ranks, key=ranks.__getitem__)[:MAX_ALTERNATIVES])
 
 
 def suggest_foods(meal: Meal, settled_names: set[str], lexicon: Lexicon) -> tuple[str, ...]:
@@ -55,7 +56,8 @@ def suggest_foods(meal: Meal, settled_names: set[str], lexicon: Lexicon) -> tupl
 
 def _is_substitute(food: Food, accompaniment: Food) -> bool:
     roles = {food.group.role, accompaniment.group.role}
-    return food.group is accompaniment.group or roles == {Role.CONDIMENT}
+    has_same_head = stem_name(food.name)[-1] == stem_name(accompaniment.name)[-1]
+    return food.group is accompaniment.group or roles == {Role.CONDIMENT} or has_same_head
 
 
 def _is_left_open(item: Item, meal: Meal) -> bool:
@@ -63,6 +65,7 @@ def _is_left_open(item: Item, meal: Meal) -> bool:
     return not (
         item.serving.basis is Basis.MEASURED
         or item.host is not None
+        or " with" in item.food.name
         or any(word.text in vocabulary.PLAIN_WORDS for word in item.mention.words)
         or any(other.host is item.food for other in meal.items)
     )

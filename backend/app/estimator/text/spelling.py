@@ -26,7 +26,7 @@ class Speller:
         return text in self._english
 
     def is_common_english(self, text: str) -> bool:
-        return self._english[text] >= MIN_COMMON_WORD_COUNT
+        return len(text) <= 2 or self._english[text] >= MIN_COMMON_WORD_COUNT
 
     def correct_words(self, words: Iterable[Word]) -> list[Word]:
         return [

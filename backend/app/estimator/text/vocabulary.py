@@ -19,7 +19,6 @@ FILLED_DISHES: frozenset[str] = frozenset(_words["filled_dishes"])
 PLURAL_ONLY_WORDS: frozenset[str] = frozenset(_words["plural_only_words"])
 CLASS_WORDS: frozenset[str] = frozenset(_words["class_words"])
 PLAIN_WORDS: frozenset[str] = frozenset(_words["plain_words"])
-PROPER_WORDS: frozenset[str] = frozenset(_words["proper_words"])
 CONNECTORS: Mapping[str, list[str]] = _words["connectors"]
 FOOD_SYNONYMS: Mapping[str, list[str]] = _words["synonyms"]
 EMOJI: Mapping[str, str] = _words["emoji"]

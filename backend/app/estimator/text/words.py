@@ -18,15 +18,23 @@ _WORD_PATTERN = re.compile(
     | \d+(?:\.\d+)?\ ?%
     | \d+[/⁄]\d+ | \d+(?:,\d{3})*[.,]\d+ | (?<![\w.])\.\d+ | \d+ | [¼-¾⅐-⅞]
     | \bw/o\b | \bw/
+    | (?<=\d\ )(?-i:(?P<tablespoon>T)|(?P<teaspoon>t))(?=\ )(?!\ bone)
     | [^\W\d_¼-¾⅐-⅞]+(?:['’][^\W\d_]+)*
     | (?P<range>(?<=\d)\ ?[-–]\ ?(?=\d))
     | (?P<separator>\ [-–]\ | [—•|])
     | (?P<line>\n)
-    | [,.;:!?&+/×"()\[\]] | [\u2615\U0001F300-\U0001FAFF]
+    | [,.;:!?&+/×"()\[\]] | (?P<emoji>[\u2615\U0001F300-\U0001FAFF])(?P=emoji)*
     """,
     re.VERBOSE | re.IGNORECASE,
 )
-_GROUP_TEXTS = {"time": "", "range": "to", "separator": ",", "line": ";"}
+_GROUP_TEXTS = {
+    "time": "",
+    "range": "to",
+    "separator": ",",
+    "line": ";",
+    "tablespoon": "tbsp",
+    "teaspoon": "tsp",
+}
 _SYMBOL_TEXTS = {'"': "inch", "w/": "with", "[": "(", "]": ")"}
 _IGNORED_CHARACTERS = re.compile(r"[\u0300-\u036f'’ ]")
 _DERIVED_WORD = re.compile(r"(ed|ing|er|al|ful|....ly)$")
@@ -53,17 +61,21 @@ def stem_word(word: str) -> str:
 def split_words(text: str) -> list[Word]:
     words = []
     for match in _WORD_PATTERN.finditer(text):
-        folded = _GROUP_TEXTS[match.lastgroup] if match.lastgroup else _fold(match[0])
+        if match.lastgroup == "emoji":
+            folded = _spell_emoji(match[0])
+        else:
+            folded = _GROUP_TEXTS[match.lastgroup] if match.lastgroup else _fold(match[0])
         words += [Word(part, match.start(), match.end()) for part in folded.split()]
     return words
 
 
+def _spell_emoji(repeated_emoji: str) -> str:
+    name = vocabulary.EMOJI.get(repeated_emoji[0], "")
+    return f"{len(repeated_emoji)} {name}" if name and len(repeated_emoji) > 1 else name
+
+
 @lru_cache(maxsize=32_768)
 def _fold(text: str) -> str:
-    if text in vocabulary.EMOJI:
-        return vocabulary.EMOJI[text]
-    if unicodedata.category(text[0]) == "So":
-        return ""
     folded = _IGNORED_CHARACTERS.sub("", unicodedata.normalize("NFKD", text).casefold())
     return _SYMBOL_TEXTS.get(folded, folded.replace("⁄", "/"))
 
