@@ -1,9 +1,11 @@
+import type { Circle } from '../api/circle';
 import type { Profile } from '../api/types';
 import type { SqlConnection } from './types';
 
 /** The values of which the signed-in account has exactly one. */
 interface Documents {
   profile: Profile;
+  circle: Circle | null;
   pullPosition: { cursor: number; isComplete: boolean };
 }
 

@@ -37,4 +37,4 @@ async def get_photo(
     size: PhotoSize = "full",
 ) -> Response:
     jpeg = await photos.read_photo(db, runtime, user_id, photo_key, size)
-    return Response(jpeg, media_type="image/jpeg", headers={"Cache-Control": "private, no-cache"})
+    return Response(jpeg, media_type="image/jpeg", headers={"Cache-Control": "no-store"})

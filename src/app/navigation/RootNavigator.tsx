@@ -4,6 +4,8 @@ import { useSessionStore } from '../../store/sessionStore';
 import { AddFoodScreen } from '../screens/AddFood/AddFoodScreen';
 import { AddMealScreen } from '../screens/AddMeal/AddMealScreen';
 import { CaptureScreen } from '../screens/Capture/CaptureScreen';
+import { FriendMealScreen } from '../screens/Circle/FriendMealScreen';
+import { ReportMemberScreen } from '../screens/Circle/ReportMemberScreen';
 import { EditFoodScreen } from '../screens/EditFood/EditFoodScreen';
 import { GuideSetupScreen } from '../screens/Guide/GuideSetupScreen';
 import { GuidesScreen } from '../screens/Guide/GuidesScreen';
@@ -51,6 +53,8 @@ export function RootNavigator() {
           <Stack.Screen name="AddFood" component={AddFoodScreen} options={modalOptions} />
           <Stack.Screen name="EditFood" component={EditFoodScreen} options={modalOptions} />
           <Stack.Screen name="WeightEntry" component={WeightEntryScreen} options={modalOptions} />
+          <Stack.Screen name="FriendMeal" component={FriendMealScreen} />
+          <Stack.Screen name="ReportMember" component={ReportMemberScreen} options={modalOptions} />
           <Stack.Screen name="Guides" component={GuidesScreen} />
           <Stack.Screen name="Settings" component={SettingsScreen} />
           <Stack.Screen name="Paywall" component={PaywallScreen} options={modalOptions} />

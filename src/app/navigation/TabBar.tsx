@@ -1,6 +1,7 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useCircle } from '../../store/circleQueries';
 import { Icon, Text, Touchable } from '../components';
 import { playSelectionHaptic } from '../haptics';
 import { createStyles, fonts, radii, sizes } from '../styles/theme';
@@ -12,15 +13,23 @@ const ADD_BUTTON_INDEX = 2;
 interface TabProps {
   name: keyof TabParamList;
   isSelected: boolean;
+  /** Adds a dot to an unselected tab and describes it to screen readers. */
+  badgeLabel?: string;
   onPress: () => void;
 }
 
-function Tab({ name, isSelected, onPress }: TabProps) {
+function Tab({ name, isSelected, badgeLabel, onPress }: TabProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const color = isSelected ? 'text' : 'textSecondary';
   return (
-    <Touchable role="tab" aria-selected={isSelected} onPress={onPress} style={styles.slot}>
+    <Touchable
+      role="tab"
+      aria-selected={isSelected}
+      accessibilityHint={badgeLabel}
+      onPress={onPress}
+      style={styles.slot}
+    >
       <View>
         <Icon
           name={isSelected ? TAB_ICONS[name] : `${TAB_ICONS[name]}-outline`}
@@ -28,6 +37,7 @@ function Tab({ name, isSelected, onPress }: TabProps) {
           color={color}
         />
         {isSelected && <View style={styles.indicator} />}
+        {badgeLabel && !isSelected ? <View testID="tab-badge" style={styles.badge} /> : null}
       </View>
       <Text variant="footnote" color={color} maxFontSizeMultiplier={1.3} style={styles.label}>
         {t(`common.tabs.${name}`)}
@@ -40,12 +50,16 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { t } = useTranslation();
   const styles = useStyles();
 
+  const hasFriendRequest = Boolean(useCircle()?.incomingRequests.length);
   const selectedRoute = state.routes[state.index];
   const tabs = state.routes.map((route, index) => (
     <Tab
       key={route.key}
       name={route.name as keyof TabParamList}
       isSelected={index === state.index}
+      badgeLabel={
+        route.name === 'Circle' && hasFriendRequest ? t('circle.tabs.newRequest') : undefined
+      }
       onPress={() => {
         navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
         // Pressing the selected tab again resets it, which returns the Diary to today.
@@ -94,6 +108,15 @@ const useStyles = createStyles(({ colors, shadows }) => ({
     height: 6,
     borderRadius: radii.pill,
     backgroundColor: colors.primary,
+  },
+  badge: {
+    position: 'absolute',
+    top: -3,
+    right: -8,
+    width: 10,
+    height: 10,
+    borderRadius: radii.pill,
+    backgroundColor: colors.protein,
   },
   addButton: {
     width: sizes.button,

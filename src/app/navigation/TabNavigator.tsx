@@ -1,4 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useCircleSync } from '../hooks/useCircleSync';
 import { useMissedPurchases } from '../hooks/useMissedPurchases';
 import { usePushNotifications } from '../hooks/usePushNotifications';
 import { useReminderTaps } from '../hooks/useReminderTaps';
@@ -13,6 +14,7 @@ const Tabs = createBottomTabNavigator<TabParamList>();
 
 export function TabNavigator() {
   useReminderTaps();
+  useCircleSync();
   usePushNotifications();
   useMissedPurchases();
   return (

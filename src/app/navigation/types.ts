@@ -1,6 +1,7 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { StackScreenProps } from '@react-navigation/stack';
+import type { Member } from '../../api/circle';
 import type { WeightEntry } from '../../api/types';
 import type { MealDraft, MealPlacement } from '../../store/mealActions';
 
@@ -28,6 +29,8 @@ export type RootStackParamList = {
   Capture: Partial<MealPlacement> | undefined;
   /** With `mealId`, gives numbers to that failed or rejected meal instead of creating one. */
   ManualMeal: (Partial<MealPlacement> & { name?: string; mealId?: string }) | undefined;
+  FriendMeal: { mealId: string };
+  ReportMember: Member;
   MealDetail: { mealId: string };
   /** `resolvedText` is the meal's unmatched text that the new food accounts for. */
   AddFood: { mealId: string; resolvedText?: string };

@@ -30,10 +30,12 @@ function chooseIcon(name: string): IconName {
 interface MealThumbnailProps {
   meal: { photoKey: string | null; name: string | null; text?: string | null };
   size?: number;
+  /** `memory` for a friend's photo, which must not outlive access on the disk. */
+  cachePolicy?: 'disk' | 'memory';
 }
 
 /** The icon stays behind the photo, so that it shows while the photo is loading or unavailable. */
-export function MealThumbnail({ meal, size = 56 }: MealThumbnailProps) {
+export function MealThumbnail({ meal, size = 56, cachePolicy }: MealThumbnailProps) {
   const source = usePhotoSource(meal.photoKey, 'thumbnail');
   return (
     <View aria-hidden>
@@ -42,6 +44,7 @@ export function MealThumbnail({ meal, size = 56 }: MealThumbnailProps) {
         <Image
           testID="meal-thumbnail"
           source={source}
+          cachePolicy={cachePolicy}
           recyclingKey={meal.photoKey}
           transition={150}
           style={styles.photo}

@@ -10,8 +10,13 @@ import { createStyles, spacing } from '../../styles/theme';
 const WINDOW_HEIGHT_SHARE = 0.29;
 const CARD_OVERLAP = 36;
 
+interface PhotoBannerProps extends PropsWithChildren {
+  photoKey: string;
+  cachePolicy?: 'disk' | 'memory';
+}
+
 /** The full-width photo, with the header as `children`. The next card overlaps its lower edge. */
-export function PhotoBanner({ photoKey, children }: PropsWithChildren<{ photoKey: string }>) {
+export function PhotoBanner({ photoKey, cachePolicy, children }: PhotoBannerProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
@@ -24,6 +29,7 @@ export function PhotoBanner({ photoKey, children }: PropsWithChildren<{ photoKey
       </View>
       <Image
         source={source}
+        cachePolicy={cachePolicy}
         alt={t('meals.detail.photo')}
         transition={200}
         style={StyleSheet.absoluteFill}

@@ -5,6 +5,7 @@ import { updateMeal } from '../../../store/mealActions';
 import { formatFraction } from '../../../utils/numbers';
 import { Button, Notice, SegmentedControl, Text } from '../../components';
 import { saveChange } from '../../components/meals/saving';
+import { MealReactions } from '../Circle/MealReactions';
 import { ClosestFoods } from './ClosestFoods';
 import { listUncertainFoods } from './confidence';
 import { DescribeField } from './DescribeField';
@@ -29,6 +30,7 @@ export function ReadyView({ meal }: { meal: Meal }) {
   return (
     <>
       <SummaryCard meal={meal} />
+      <MealReactions mealId={meal.id} />
       {meal.failureCode !== null && (
         <Notice message={t('meals.detail.describeFailed', { text: meal.text })} />
       )}

@@ -1,0 +1,122 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { Friend, SharedMeal } from '../../../api/circle';
+import { useCircle } from '../../../store/circleQueries';
+import { copyMeal, deleteMeal } from '../../../store/mealActions';
+import { sumNutrients } from '../../../utils/nutrients';
+import {
+  Button,
+  Card,
+  EmptyState,
+  ListGroup,
+  Screen,
+  showUndoSnackbar,
+  StackHeader,
+  Text,
+} from '../../components';
+import { FoodRow, KcalText, NutrientGrid } from '../../components/meals';
+import { joinLabels } from '../../components/meals/labels';
+import { saveChange, useSubmission } from '../../components/meals/saving';
+import type { ScreenProps } from '../../navigation/types';
+import { spacing } from '../../styles/theme';
+import { PhotoBanner, StatusBarScrim } from '../MealDetail/PhotoBanner';
+import { CircleNotice } from './CircleNotice';
+import { MemberMenu } from './MemberMenu';
+import { ReactionPicker } from './ReactionPicker';
+import { useReaction } from './useCircleAction';
+
+export function FriendMealScreen({ route }: ScreenProps<'FriendMeal'>) {
+  const { t } = useTranslation();
+  const isOpenMeal = (meal: SharedMeal) => meal.id === route.params.mealId;
+  const friend = useCircle()?.friends.find(({ meals }) => meals.some(isOpenMeal));
+  const meal = friend?.meals.find(isOpenMeal);
+  if (friend && meal) return <FriendMeal friend={friend} meal={meal} />;
+  return (
+    <Screen header={<StackHeader />}>
+      <EmptyState
+        icon="moon"
+        tone="violet"
+        title={t('circle.meal.goneTitle')}
+        message={t('circle.meal.goneMessage')}
+      />
+    </Screen>
+  );
+}
+
+function FriendMeal({ friend, meal }: { friend: Friend; meal: SharedMeal }) {
+  const { t } = useTranslation();
+  const [reaction, changeReaction] = useReaction(meal);
+  const totals = sumNutrients(meal.foods);
+  const handle = t('circle.handle', { handle: friend.handle });
+  const slot = t(`common.slots.${meal.slot}`);
+  const menu = <MemberMenu member={friend} relationship="friend" variant="surface" />;
+
+  return (
+    <>
+      <Screen
+        header={meal.photoKey === null && <StackHeader title={handle} action={menu} />}
+        banner={
+          meal.photoKey !== null && (
+            <PhotoBanner photoKey={meal.photoKey} cachePolicy="memory">
+              <StackHeader action={menu} />
+            </PhotoBanner>
+          )
+        }
+        footer={meal.foods.length > 0 && <CopyButton meal={meal} />}
+      >
+        <Card style={styles.summary}>
+          <View style={styles.titles}>
+            <Text variant="eyebrow">
+              {meal.photoKey === null ? slot : joinLabels(slot, handle)}
+            </Text>
+            <Text role="heading" variant="headline" numberOfLines={4}>
+              {meal.name}
+            </Text>
+            <KcalText kcal={totals.kcal} variant="number" />
+          </View>
+          <NutrientGrid nutrients={totals} />
+        </Card>
+        <CircleNotice />
+        <Card style={styles.summary}>
+          <Text variant="eyebrow">{t('circle.reactions.yours')}</Text>
+          <ReactionPicker value={reaction} onChange={changeReaction} />
+        </Card>
+        <ListGroup>
+          {meal.foods.map((food, index) => (
+            <FoodRow key={index} food={food} />
+          ))}
+        </ListGroup>
+      </Screen>
+      {meal.photoKey !== null && <StatusBarScrim />}
+    </>
+  );
+}
+
+function CopyButton({ meal }: { meal: SharedMeal }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { submit } = useSubmission();
+
+  async function copyAndClose(): Promise<void> {
+    const mealId = await copyMeal(meal, { slot: meal.slot });
+    showUndoSnackbar(
+      t('circle.meal.copied', { name: meal.name }),
+      () => void saveChange(deleteMeal(mealId)),
+    );
+    navigation.goBack();
+  }
+
+  return (
+    <Button
+      icon="add"
+      label={t('circle.meal.copy')}
+      onPress={() => submit(() => saveChange(copyAndClose()))}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { gap: spacing.sm },
+  titles: { gap: spacing.xs },
+});
