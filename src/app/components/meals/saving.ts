@@ -3,9 +3,10 @@ import type { StackNavigationProp } from '@react-navigation/stack';
 import { useRef, useState } from 'react';
 import { i18n } from '../../../i18n';
 import { deleteMeal, type MealPlacement } from '../../../store/mealActions';
+import { showSaveFailure } from '../../errorMessages';
 import { playSaveHaptic } from '../../haptics';
 import type { RootStackParamList } from '../../navigation/types';
-import { showSnackbar, showUndoSnackbar } from '../Snackbar';
+import { showUndoSnackbar } from '../Snackbar';
 
 /** Awaits a store action and reports its outcome to the user. Resolves to false if it failed. */
 export async function saveChange(change: Promise<unknown>): Promise<boolean> {
@@ -14,7 +15,7 @@ export async function saveChange(change: Promise<unknown>): Promise<boolean> {
     playSaveHaptic();
     return true;
   } catch {
-    showSnackbar(i18n.t('meals.saveFailed'));
+    showSaveFailure();
     return false;
   }
 }

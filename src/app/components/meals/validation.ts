@@ -49,3 +49,9 @@ export function validateDescription(text: string): string | null {
 export function validateName(name: string): string | null {
   return name.trim() === '' ? i18n.t('meals.manual.nameRequired') : null;
 }
+
+/** Fits a description into a name field: one line, within the length limit. */
+export function convertToName(text: string): string {
+  const characters = [...text.trim().replace(/\s+/g, ' ')];
+  return characters.slice(0, limits.KnownFood.name.maxLength).join('');
+}

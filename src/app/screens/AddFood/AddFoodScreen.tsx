@@ -6,16 +6,18 @@ import { addFood } from '../../../store/mealActions';
 import { Button, Screen, StackHeader, TextField } from '../../components';
 import { NutrientFields } from '../../components/meals/NutrientFields';
 import { saveChange, useSubmission } from '../../components/meals/saving';
-import { type NutrientTexts, parseNutrients } from '../../components/meals/validation';
+import {
+  convertToName,
+  type NutrientTexts,
+  parseNutrients,
+} from '../../components/meals/validation';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import type { ScreenProps } from '../../navigation/types';
-
-const MAX_NAME_LENGTH = limits.FoodAddition.name.maxLength;
 
 export function AddFoodScreen({ navigation, route }: ScreenProps<'AddFood'>) {
   const { t } = useTranslation();
   const { mealId, resolvedText } = route.params;
-  const initialName = [...(resolvedText ?? '')].slice(0, MAX_NAME_LENGTH).join('');
+  const initialName = convertToName(resolvedText ?? '');
   const { isSubmitting, submit } = useSubmission();
   const [name, setName] = useState(initialName);
   const [areNumbersTyped, setAreNumbersTyped] = useState(() => !canReestimate(mealId));
@@ -54,7 +56,7 @@ export function AddFoodScreen({ navigation, route }: ScreenProps<'AddFood'>) {
         autoFocus
         label={t('meals.addFood.label')}
         placeholder={t('meals.addFood.placeholder')}
-        maxLength={MAX_NAME_LENGTH}
+        maxLength={limits.FoodAddition.name.maxLength}
         returnKeyType="done"
         value={name}
         onChangeText={setName}

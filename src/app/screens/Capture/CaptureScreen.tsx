@@ -9,8 +9,8 @@ import { canEstimateMeal } from '../../../store/allowance';
 import { createId, logDraft, type MealDraft } from '../../../store/mealActions';
 import { Button, IconButton, Screen, showSnackbar, StackHeader, TextField } from '../../components';
 import { saveChange, useReturnToMeals, useSubmission } from '../../components/meals/saving';
-import { useFocusedDiscardGuard } from '../../components/meals/useFocusedDiscardGuard';
 import { usePlacement } from '../../components/meals/usePlacement';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import type { ScreenProps } from '../../navigation/types';
 import { spacing } from '../../styles/theme';
 import { CameraUnavailable } from './CameraUnavailable';
@@ -32,7 +32,7 @@ export function CaptureScreen({ navigation, route }: ScreenProps<'Capture'>) {
   const [note, setNote] = useState('');
   /** A photo that was taken but not logged, because of the Paywall or a failed save. */
   const [pendingPhotoUri, setPendingPhotoUri] = useState<string | null>(null);
-  const allowLeaving = useFocusedDiscardGuard(note.trim() !== '' || pendingPhotoUri !== null);
+  const allowLeaving = useDiscardGuard(note.trim() !== '' || pendingPhotoUri !== null);
 
   async function logPhoto(photoUri: string): Promise<boolean> {
     const draft: MealDraft = { ...placement, id: mealId, source: 'photo', photoUri, note };

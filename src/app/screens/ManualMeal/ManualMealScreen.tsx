@@ -8,6 +8,7 @@ import { saveChange, useReturnToMeals, useSubmission } from '../../components/me
 import { SlotPicker } from '../../components/meals/SlotPicker';
 import { usePlacement } from '../../components/meals/usePlacement';
 import {
+  convertToName,
   type NutrientTexts,
   parseNutrients,
   validateName,
@@ -15,14 +16,10 @@ import {
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import type { ScreenProps } from '../../navigation/types';
 
-const MAX_NAME_LENGTH = limits.ManualEntry.name.maxLength;
-
 export function ManualMealScreen({ navigation, route }: ScreenProps<'ManualMeal'>) {
   const { t } = useTranslation();
   const existingMealId = route.params?.mealId;
-  const initialName = [...(route.params?.name ?? '').replace(/\s+/g, ' ')]
-    .slice(0, MAX_NAME_LENGTH)
-    .join('');
+  const initialName = convertToName(route.params?.name ?? '');
   const returnToMeals = useReturnToMeals();
   const { placement, placementLabel, isPastDay, setSlot } = usePlacement(route.params);
   const { isSubmitting, submit } = useSubmission();
@@ -64,10 +61,11 @@ export function ManualMealScreen({ navigation, route }: ScreenProps<'ManualMeal'
         autoFocus={initialName === ''}
         label={t('meals.manual.name')}
         placeholder={t('meals.manual.namePlaceholder')}
-        maxLength={MAX_NAME_LENGTH}
+        maxLength={limits.ManualEntry.name.maxLength}
         value={name}
         onChangeText={setName}
         error={hasSubmitted ? nameError : null}
+        hint={initialName && t('meals.manual.nameVisibility')}
       />
       <NutrientFields
         texts={texts}

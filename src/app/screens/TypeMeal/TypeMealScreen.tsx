@@ -7,9 +7,9 @@ import { useIsOffline } from '../../../store/syncStore';
 import { Button, Notice, Screen, StackHeader, Text, TextField } from '../../components';
 import { saveChange, useReturnToMeals, useSubmission } from '../../components/meals/saving';
 import { SlotPicker } from '../../components/meals/SlotPicker';
-import { useFocusedDiscardGuard } from '../../components/meals/useFocusedDiscardGuard';
 import { usePlacement } from '../../components/meals/usePlacement';
 import { countCharacters, validateDescription } from '../../components/meals/validation';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import type { ScreenProps } from '../../navigation/types';
 
 const MAX_LENGTH = limits.NewTextMeal.text.maxLength;
@@ -26,7 +26,7 @@ export function TypeMealScreen({ navigation, route }: ScreenProps<'TypeMeal'>) {
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const length = countCharacters(text);
   const error = validateDescription(text);
-  const allowLeaving = useFocusedDiscardGuard(length > 0);
+  const allowLeaving = useDiscardGuard(length > 0);
 
   async function logMeal(): Promise<boolean> {
     setHasSubmitted(true);

@@ -1,0 +1,274 @@
+import { callApi } from './support/accounts';
+import { expect, test } from './support/fixtures';
+import {
+  chooseMenuAction,
+  expectToday,
+  fetchTodayMeals,
+  fillFields,
+  getButton,
+  getDayKcal,
+  getField,
+  getFoodRow,
+  getMealRow,
+  getMealSummary,
+  logManualMeal,
+  openMeal,
+  readKcal,
+  typeAndOpenMeal,
+} from './support/meals';
+
+const THREE_FOODS = '2 eggs, 1 cup brown rice, 1 apple';
+
+test.describe('editing a food', () => {
+  test.beforeEach(async ({ device, page }) => {
+    await device.signUp();
+    await typeAndOpenMeal(page, THREE_FOODS);
+    await expect(getFoodRow(page)).toHaveCount(3);
+  });
+
+  test('changing one amount changes only that food, and the total equals the sum', async ({
+    page,
+  }) => {
+    const [eggText, , appleText] = await getFoodRow(page).allInnerTexts();
+    const riceKcal = await readKcal(getFoodRow(page, 'rice'));
+
+    await getFoodRow(page, 'rice').click();
+    await getField(page, 'Amount').fill('2');
+    await getButton(page, 'Save').click();
+
+    await expect(getFoodRow(page, 'rice')).toContainText('2 cups');
+    expect(await getFoodRow(page).allInnerTexts()).toEqual([eggText, expect.anything(), appleText]);
+    const rowKcals = await Promise.all((await getFoodRow(page).all()).map(readKcal));
+    expect(Math.abs(rowKcals[1] - 2 * riceKcal)).toBeLessThanOrEqual(1);
+    expect(await readKcal(getMealSummary(page))).toBe(rowKcals[0] + rowKcals[1] + rowKcals[2]);
+  });
+
+  test('0.25 can be typed key by key', async ({ page }) => {
+    await getFoodRow(page, 'rice').click();
+    await getField(page, 'Amount').clear();
+    await getField(page, 'Amount').pressSequentially('0.25');
+    await getButton(page, 'Save').click();
+
+    await expect(getFoodRow(page, 'rice')).toContainText('¼ cup');
+  });
+
+  test('the stepper updates the numbers live, and switching to grams keeps them', async ({
+    page,
+  }) => {
+    const riceKcal = await readKcal(getFoodRow(page, 'rice'));
+    await getFoodRow(page, 'rice').click();
+
+    await getButton(page, 'More').click();
+    await expect(getField(page, 'Amount')).toHaveValue('1.5');
+    await page.getByRole('radio', { name: 'g', exact: true }).click();
+
+    await expect(getField(page, 'Amount')).toHaveValue(/^\d{3}$/);
+    const previewKcal = await readKcal(page.getByTestId('food-numbers'));
+    expect(Math.abs(previewKcal - 1.5 * riceKcal)).toBeLessThanOrEqual(2);
+  });
+
+  test('an alternative replaces the food in one tap', async ({ page }) => {
+    const brownRiceKcal = await readKcal(getFoodRow(page, 'rice'));
+    await getFoodRow(page, 'rice').click();
+
+    await getButton(page, 'White rice').click();
+
+    expect(await readKcal(getFoodRow(page, 'White rice 1 cup'))).not.toBe(brownRiceKcal);
+  });
+
+  test('a name that cannot be estimated keeps the old numbers', async ({ page }) => {
+    const riceKcal = await readKcal(getFoodRow(page, 'rice'));
+    await getFoodRow(page, 'rice').click();
+
+    await getField(page, 'Food').fill('Blorptang');
+    await getButton(page, 'Save').click();
+
+    await expect(getFoodRow(page, 'Blorptang')).toContainText('Couldn’t estimate');
+    expect(await readKcal(getFoodRow(page, 'Blorptang'))).toBe(riceKcal);
+  });
+
+  test('typed numbers are saved, and a new name does not overwrite them', async ({ page }) => {
+    await getFoodRow(page, 'rice').click();
+
+    await getButton(page, 'Edit numbers').click();
+    await fillFields(page, { Calories: '333', Food: 'Quinoa' });
+    await getButton(page, 'Save').click();
+
+    await expect(getFoodRow(page, 'Quinoa')).toContainText('333 kcal');
+  });
+
+  test('Remove food leaves the other foods', async ({ page }) => {
+    await getFoodRow(page, 'rice').click();
+
+    await getButton(page, 'Remove food').click();
+
+    await expect(getFoodRow(page)).toHaveText([/Egg/, /Apple/]);
+  });
+
+  test('the whole meal’s portion scales every food in one tap', async ({ page }) => {
+    await page.getByRole('radio', { name: '½', exact: true }).click();
+
+    await expect(getFoodRow(page)).toHaveText([/Egg 1 large/, /rice ½ cup/, /Apple ½/]);
+  });
+});
+
+test.describe('adding a food', () => {
+  test('a suggestion chip adds its food and clears Needs review', async ({ device, page }) => {
+    await device.signUp();
+    await typeAndOpenMeal(page, 'a slice of toast');
+
+    await getButton(page, 'Add Butter').click();
+
+    await expect(getFoodRow(page, 'Butter')).toContainText(/[1-9]\d* kcal/);
+    await expect(getMealSummary(page)).not.toContainText('Needs review');
+  });
+
+  test('Add food reads the amount from the text', async ({ device, page }) => {
+    await device.signUp();
+    await typeAndOpenMeal(page, 'a banana');
+
+    await getButton(page, 'Add food').click();
+    await getField(page, 'Food and amount').fill('30 g almonds');
+    await getButton(page, 'Add').click();
+
+    await expect(getFoodRow(page, /Almonds? 30 g/)).toContainText(/1\d\d kcal/);
+  });
+
+  test('unmatched text is shown, and can be added with typed numbers', async ({ device, page }) => {
+    await device.signUp();
+    await typeAndOpenMeal(page, 'two eggs and blorptang');
+    await expect(page.getByText('We didn’t recognize “blorptang”')).toBeVisible();
+
+    await getButton(page, 'Add it').click();
+    await getButton(page, 'Type the numbers myself').click();
+    await getField(page, 'Calories').fill('120');
+    await getButton(page, 'Add').click();
+
+    await expect(getFoodRow(page, 'blorptang')).toContainText('120 kcal');
+    await expect(page.getByText('We didn’t recognize')).toHaveCount(0);
+  });
+});
+
+test.describe('the meal menu', () => {
+  test.beforeEach(async ({ device, page }) => {
+    await device.signUp();
+    await logManualMeal(page, 'Stew', { Calories: '450' });
+    await openMeal(page, 'Stew');
+  });
+
+  test('renames the meal', async ({ page }) => {
+    await chooseMenuAction(page, 'Rename');
+    await getField(page, 'Name').fill('Nana’s stew');
+    await getButton(page, 'Save').click();
+
+    await expect(getMealSummary(page)).toContainText('Nana’s stew');
+  });
+
+  test('changes the slot', async ({ page }) => {
+    await chooseMenuAction(page, 'Change meal time');
+    const otherSlot = page.getByRole('dialog').getByRole('radio', { checked: false }).first();
+    const slotLabel = await otherSlot.innerText();
+    await otherSlot.click();
+
+    await expect(getMealSummary(page)).toContainText(slotLabel);
+  });
+
+  test('moves the meal to another date', async ({ page }) => {
+    const yesterday = new Date(Date.now() - 86_400_000).toLocaleDateString('en-GB', {
+      timeZone: 'UTC',
+    });
+    await chooseMenuAction(page, 'Change date');
+    await page.getByRole('button', { name: 'Type in date' }).click();
+    await page.getByRole('textbox').fill(yesterday);
+    await getButton(page, 'Done').click();
+
+    await expect(getMealSummary(page)).toContainText('Yesterday');
+    await getButton(page, 'Back').click();
+    await expect(getDayKcal(page)).toHaveText('0');
+  });
+
+  test('hides the meal from Circle', async ({ page }) => {
+    await chooseMenuAction(page, 'Hide from Circle');
+
+    await expect(getMealSummary(page)).toContainText('Hidden from Circle');
+  });
+
+  test('deletes the meal, and Undo restores it', async ({ page }) => {
+    await chooseMenuAction(page, 'Delete meal');
+    await expect(getDayKcal(page)).toHaveText('0');
+
+    await getButton(page, 'Undo').click();
+
+    await expect(getMealRow(page, 'Stew')).toBeVisible();
+    await expect(getDayKcal(page)).toHaveText('450');
+  });
+});
+
+test('a corrected amount becomes "your usual", without a question', async ({ device, page }) => {
+  const account = await device.signUp();
+  await typeAndOpenMeal(page, '1 cup pasta');
+  await getFoodRow(page, 'Pasta').click();
+  await getField(page, 'Amount').fill('1 1/2');
+  await getButton(page, 'Save').click();
+  await expect.poll(async () => (await fetchTodayMeals(account))[0].foods[0].amount).toBe(1.5);
+  await getButton(page, 'Back').click();
+  await expectToday(page);
+
+  await typeAndOpenMeal(page, 'some pasta');
+
+  await expect(getFoodRow(page, 'Pasta')).toContainText('1½ cups · your usual');
+});
+
+test('an implausible amount is pointed out on its food', async ({ device, page }) => {
+  await device.signUp();
+
+  await typeAndOpenMeal(page, '50 pizzas');
+
+  await expect(getFoodRow(page, 'Pizza')).toContainText('That’s a very large amount');
+});
+
+test('three foods of 100.4 kcal show as rows of 100 and a total of 300', async ({
+  device,
+  page,
+}) => {
+  const account = await device.signUp();
+  const nutrients = { kcal: 100.4, proteinG: 0, carbsG: 0, fatG: 0, fiberG: 0 };
+  await callApi(account, 'POST', '/meals', {
+    id: crypto.randomUUID(),
+    localDate: new Date().toISOString().slice(0, 10),
+    slot: 'lunch',
+    source: 'manual',
+    name: 'Trio',
+    foods: ['A', 'B', 'C'].map((name) => ({
+      id: crypto.randomUUID(),
+      name,
+      amount: 1,
+      unit: 'serving',
+      nutrients,
+    })),
+  });
+
+  await expect(getDayKcal(page)).toHaveText('300');
+  await openMeal(page, '300 kcal');
+
+  await expect(getFoodRow(page, '100 kcal')).toHaveCount(3);
+  expect(await readKcal(getMealSummary(page))).toBe(300);
+});
+
+test('without an allowance, renaming an estimated food opens the Paywall and keeps the input', async ({
+  device,
+  page,
+}) => {
+  await device.signUp({ plan: 'freeUsed', historyDayCount: 2 });
+  await getButton(page, 'Add a meal').click();
+  await page.getByRole('button', { name: 'Log again:' }).first().click();
+  await openMeal(page, 'kcal');
+  await getFoodRow(page).first().click();
+
+  await getField(page, 'Food').fill('Quinoa');
+  await getButton(page, 'Save').click();
+  await expect(getButton(page, 'Subscribe')).toBeVisible();
+  await getButton(page, 'Close').click();
+
+  await expect(getField(page, 'Food')).toHaveValue('Quinoa');
+});

@@ -1,0 +1,114 @@
+import path from 'node:path';
+import { expect, type Locator, type Page } from '@playwright/test';
+import type { Meal } from '../../src/api/types';
+import { type Account, callApi } from './accounts';
+
+const PHOTO_DIRECTORY = path.join(__dirname, '../../backend/dev/photos');
+
+/** Unlike `getByTestId` alone, excludes the screens below the top of the stack. */
+function getOnScreen(page: Page, testId: string): Locator {
+  return page.locator(`[data-testid="${testId}"]:not([aria-hidden="true"] *)`);
+}
+
+export function getButton(page: Page, name: string): Locator {
+  return page.getByRole('button', { name, exact: true });
+}
+
+export function getField(page: Page, name: string): Locator {
+  return page.getByRole('textbox', { name, exact: true });
+}
+
+export function getMealRow(page: Page, text: string | RegExp = ''): Locator {
+  return getOnScreen(page, 'meal-row').filter({ hasText: text });
+}
+
+export function getFoodRow(page: Page, text: string | RegExp = ''): Locator {
+  return getOnScreen(page, 'food-row').filter({ hasText: text });
+}
+
+export function getDayKcal(page: Page): Locator {
+  return getOnScreen(page, 'day-kcal');
+}
+
+export function getMealSummary(page: Page): Locator {
+  return getOnScreen(page, 'meal-summary');
+}
+
+/** The first number that is followed by "kcal". */
+export async function readKcal(locator: Locator): Promise<number> {
+  const pattern = /([\d,]+)\s*kcal/;
+  await expect(locator).toContainText(pattern);
+  return Number(pattern.exec(await locator.innerText())?.[1].replaceAll(',', ''));
+}
+
+export async function expectToday(page: Page): Promise<void> {
+  await expect(page.getByRole('heading', { name: 'Today', exact: true })).toBeVisible();
+}
+
+/** From Today. */
+export async function typeMeal(page: Page, text: string): Promise<void> {
+  await getButton(page, 'Type').click();
+  await submitDescription(page, text);
+}
+
+/** From Type meal. */
+export async function submitDescription(page: Page, text: string): Promise<void> {
+  await getField(page, 'What did you eat?').fill(text);
+  await getButton(page, 'Estimate').click();
+}
+
+/** From Today, which lists the newest meal first. Waits for the estimate. */
+export async function typeAndOpenMeal(page: Page, text: string): Promise<void> {
+  const rowCount = await getMealRow(page).count();
+  await typeMeal(page, text);
+  await expect(getMealRow(page)).toHaveCount(rowCount + 1);
+  await expect(getMealRow(page).first()).not.toContainText('Estimating');
+  await getMealRow(page).first().click();
+}
+
+export async function openMeal(page: Page, text: string | RegExp): Promise<void> {
+  await getMealRow(page, text).first().click();
+}
+
+export async function chooseAddOption(page: Page, title: string): Promise<void> {
+  await getButton(page, 'Add a meal').click();
+  await page.getByRole('button', { name: new RegExp(`^${title} \\w`) }).click();
+}
+
+/** From any tab. `numbers` is keyed by field label, such as `Calories`. */
+export async function logManualMeal(
+  page: Page,
+  name: string,
+  numbers: Record<string, string>,
+): Promise<void> {
+  await chooseAddOption(page, 'Enter manually');
+  await fillFields(page, { Name: name, ...numbers });
+  await getButton(page, 'Save').click();
+}
+
+export async function fillFields(page: Page, texts: Record<string, string>): Promise<void> {
+  for (const [label, text] of Object.entries(texts)) await getField(page, label).fill(text);
+}
+
+export async function chooseMenuAction(page: Page, label: string): Promise<void> {
+  await getButton(page, 'More options').click();
+  await page.getByRole('button', { name: label }).click();
+}
+
+/** From Capture. `fileName` is in backend/dev/photos. */
+export async function choosePhoto(page: Page, fileName: string): Promise<void> {
+  const fileChooser = page.waitForEvent('filechooser');
+  await getButton(page, 'Choose a photo').click();
+  await (await fileChooser).setFiles(path.join(PHOTO_DIRECTORY, fileName));
+}
+
+/** From Today. */
+export async function snapMeal(page: Page, fileName: string): Promise<void> {
+  await getButton(page, 'Snap').click();
+  await choosePhoto(page, fileName);
+}
+
+/** The meals that the server has for today, in the tests' UTC time zone. */
+export function fetchTodayMeals(account: Account): Promise<Meal[]> {
+  return callApi(account, 'GET', `/meals?date=${new Date().toISOString().slice(0, 10)}`);
+}
