@@ -4,6 +4,8 @@ import re
 import string
 from functools import cache
 
+from app.estimator.naming import format_in_sentence
+
 MAX_PREFIX_COUNT = 3
 
 # First segments that name a class and read badly after the food: "Fish, salmon" is "Salmon".
@@ -29,7 +31,7 @@ _UPPERCASE_WORD = re.compile(r"\b[A-Z][A-Z'&.-]{2,}\b")
 
 
 def format_source(description: str) -> str:
-    return f"USDA data for {_lowercase_initial(format_plain_name(description))}"
+    return f"USDA data for {format_in_sentence(format_plain_name(description))}"
 
 
 @cache

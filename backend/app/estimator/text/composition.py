@@ -24,6 +24,8 @@ class Item:
     serving: Serving
     host: Food | None = None
     """The food that this one is a topping, filling or side of."""
+    is_in_prose: bool = False
+    """True in a wordy description, where a food without an amount often restates another."""
     is_answered: bool = False
     """True when the serving comes from the answer to a question."""
 

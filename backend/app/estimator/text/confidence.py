@@ -14,14 +14,15 @@ from app.estimator.text.portions import Basis
 
 PORTION_ERRORS = {
     Basis.MEASURED: 0.05,
-    Basis.COUNTED: 0.18,
-    Basis.APPROXIMATE: 0.28,
+    Basis.COUNTED: 0.2,
+    Basis.APPROXIMATE: 0.3,
     Basis.TYPICAL: 0.3,
     Basis.VAGUE: 0.55,
 }
-RECIPE_ERROR = 0.16
+RECIPE_ERROR = 0.18
 SIMPLE_FOOD_ERROR = 0.1
-MISMATCH_ERROR = 1.0
+PROSE_GUESS_ERROR = 0.9
+MISMATCH_ERROR = 1.8
 UNMATCHED_TEXT_KCAL = 120
 UNMATCHED_TEXT_CONFIDENCE = 0.55
 IMPLAUSIBLE_CONFIDENCE = 0.3
@@ -45,9 +46,10 @@ def is_implausible(item: Item) -> bool:
 
 
 def compute_error(item: Item) -> float:
+    is_guess = item.is_in_prose and item.serving.basis is Basis.TYPICAL
     return math.hypot(
-        PORTION_ERRORS[item.serving.basis],
-        RECIPE_ERROR if item.food.group.role is Role.DISH else SIMPLE_FOOD_ERROR,
+        PROSE_GUESS_ERROR if is_guess else PORTION_ERRORS[item.serving.basis],
+        RECIPE_ERROR if item.food.group.role in (Role.DISH, Role.SNACK) else SIMPLE_FOOD_ERROR,
         MISMATCH_ERROR * (1 - item.mention.quality),
     )
 

@@ -16,9 +16,12 @@ from app.estimator.text.quantities import Quantity
 from app.estimator.text.search import build_query, find_head, find_match, rate_match
 from app.estimator.text.spans import FILLED_DISH_STEMS, find_spans
 from app.estimator.text.tokens import Kind, Token
-from app.estimator.text.words import stem_words
+from app.estimator.text.words import stem_word, stem_words
 
-RUN_QUALITY = 0.85
+RUN_QUALITY = 0.9
+MIN_MEAT_DISH_PROTEIN = 9
+
+_MEAT_GROUPS = ("meat", "steak", "poultry", "fish", "shellfish")
 
 _CLASS_STEMS = stem_words(vocabulary.CLASS_WORDS)
 _FLAVOR_STEMS = stem_words(vocabulary.FLAVORS)
@@ -131,49 +134,51 @@ def _arrange(mention: Mention, others: Sequence[Mention], match: Match) -> Match
     """Decide what the further foods of one span are: flavors, ingredients or a list."""
     if mention.link is Link.NOT:
         return Matches([mention, *(replace(other, link=Link.NOT) for other in others)], [])
-    own_words = [word for word in mention.words if match.has_term(word.stem)]
-    others = [other for other in others if not _is_descriptive(other, mention, own_words)]
+    named = replace(
+        mention, words=tuple(word for word in mention.words if match.has_term(word.stem))
+    )
+    others = [other for other in others if not _is_descriptive(other, named)]
     if not others:
         return Matches([mention], [])
-    if mention.food.group.role is Role.DISH or own_words[-1].stem in FILLED_DISH_STEMS:
+    if mention.food.group.role is Role.DISH or named.words[-1].stem in FILLED_DISH_STEMS:
         parts = [
-            replace(other, link=Link.INSIDE) if other.food.group.role is not Role.DRINK else other
+            other if other.food.group.role is Role.DRINK else replace(other, link=Link.INSIDE)
             for other in others
         ]
         return Matches([mention, *parts], [])
-    listed = sorted(
-        [replace(mention, words=tuple(own_words)), *others], key=lambda food: food.words[0].start
-    )
-    first, *rest = listed
+    listed = sorted([named, *others], key=lambda listed_food: listed_food.words[0].start)
     quantity = mention.quantity
-    if quantity.unit or quantity.measure:
-        # "1 cup kombucha cranberry" is one product, whichever word comes last.
-        if first.food.group.role in _FLAVORED_ROLES and _is_flavor(own_words):
-            return Matches([replace(first, link=mention.link, quantity=quantity)], [])
-    elif not quantity.is_stated or first.words[-1].text.endswith("s"):
-        rest = [replace(other, link=Link.AND, quantity=Quantity()) for other in rest]
-        return Matches([replace(first, link=mention.link, quantity=quantity), *rest], [])
-    return Matches([mention], [other.words for other in others])
+    if not (quantity.unit or quantity.measure) and (not quantity.is_stated or listed[0].is_plural):
+        first = replace(listed[0], link=mention.link, quantity=quantity)
+        rest = [replace(other, link=Link.AND, quantity=Quantity()) for other in listed[1:]]
+        return Matches([first, *rest], [])
+    # One amount means one product: the last food named, unless that is a flavor of the first.
+    is_flavored = listed[0].food.group.role in _FLAVORED_ROLES and _is_flavor(listed[-1].words)
+    product = replace(listed[0 if is_flavored else -1], link=mention.link, quantity=quantity)
+    leftovers = [other for other in listed if not _is_descriptive(other, product)]
+    return Matches([product], [other.words for other in leftovers])
 
 
-def _is_descriptive(other: Mention, mention: Mention, own_words: Sequence[Token]) -> bool:
+def _is_descriptive(other: Mention, mention: Mention) -> bool:
     """Return whether `other` only describes `mention`: "lemon" of a risotto, "nut" of a bar."""
-    role = mention.food.group.role
-    is_before = other.words[0].start < own_words[-1].start
-    if other.food is mention.food:
+    role, text = mention.food.group.role, " ".join(word.text for word in other.words)
+    has_amount = mention.quantity.has_amount
+    is_before = other.words[0].start < mention.words[-1].start
+    if other.food is mention.food or text in vocabulary.CHAIN_NAMES:
         return True
-    if _is_flavor(other.words) and (is_before or mention.quantity.has_amount):
+    if _is_flavor(other.words) and (is_before or has_amount):
         is_seasoning = other.food.group.name in ("citrus", "seasoning", "dressing")
-        if (
-            role in _FLAVORED_ROLES
-            or is_seasoning
-            or (mention.quantity.has_amount and role is not Role.DISH)
-        ):
+        if role in _FLAVORED_ROLES or is_seasoning or (has_amount and role is not Role.DISH):
             return True
-    is_class = len(other.words) == 1 and other.words[0].stem in _CLASS_STEMS
-    if role is Role.DISH:
-        return is_class and other.food.group.role is not Role.FILLING
-    return is_class and (mention.quantity.is_stated or other.food.group is mention.food.group)
+    is_class = stem_word(text) in _CLASS_STEMS
+    if role is not Role.DISH:
+        return is_class and (mention.quantity.is_stated or other.food.group is mention.food.group)
+    # The lamb of a "lamb gyro" replaces the meat that the dish already has.
+    has_meat = mention.food.nutrients.protein_g >= MIN_MEAT_DISH_PROTEIN
+    is_meat = other.food.group.name in _MEAT_GROUPS
+    return (is_meat and has_meat and is_before) or (
+        is_class and other.food.group.role is not Role.FILLING
+    )
 
 
 def _is_flavor(words: Sequence[Token]) -> bool:

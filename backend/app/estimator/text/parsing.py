@@ -1,8 +1,10 @@
 """Runs the stages that turn a description into a meal."""
 
 import unicodedata
+from dataclasses import replace
 
 from app.estimator.catalog.food import Dataset
+from app.estimator.text import vocabulary
 from app.estimator.text.composition import Item, Meal, compose_meal
 from app.estimator.text.lexicon import Lexicon
 from app.estimator.text.matching import Mention, match_phrases
@@ -11,6 +13,7 @@ from app.estimator.text.quantities import Quantity
 from app.estimator.types import NoFoodFoundError
 
 MAX_FOODS = 50
+MIN_PROSE_FILLER_COUNT = 4
 MIN_EXACT_QUALITY = 0.97
 MAX_GENERIC_NAME_WORDS = 2
 
@@ -56,4 +59,11 @@ def parse_meal(description: str, lexicon: Lexicon) -> tuple[Meal, list[str]]:
     mentions, unmatched_text = find_mentions(description, lexicon)
     meal = _compose_or_raise(mentions)
     overflow = [item.food.name for item in meal.items[MAX_FOODS:]]
-    return Meal(meal.items[:MAX_FOODS], meal.excluded), [*unmatched_text, *dict.fromkeys(overflow)]
+    is_prose = _is_prose(description)
+    items = [replace(item, is_in_prose=is_prose) for item in meal.items[:MAX_FOODS]]
+    return Meal(items, meal.excluded), [*unmatched_text, *dict.fromkeys(overflow)]
+
+
+def _is_prose(description: str) -> bool:
+    filler_count = sum(word in vocabulary.FILLERS for word in description.lower().split())
+    return filler_count >= MIN_PROSE_FILLER_COUNT

@@ -140,11 +140,11 @@ def _resolve_items(mention: Mention, count: float, host: Food | None) -> Serving
     basis = Basis.APPROXIMATE if size else Basis.TYPICAL
     serving = resolve_addition(food, host) if host and count == 1 else None
     serving = serving or build_serving(food, food.default, basis)
-    if size in food.group.portions and food.group.role is Role.DRINK:
+    if size and size in food.group.portions and food.group.role is Role.DRINK:
         return Serving(count, size, food.group.portions[size], basis)
     if food.group.role is Role.DRINK or food.default.unit in vocabulary.CONTAINER_UNITS:
         serving = replace(serving, basis=Basis.APPROXIMATE)
-    if size in vocabulary.SIZES:
+    if size and size in vocabulary.SIZES:
         serving = serving.scale(vocabulary.SIZES[size]).round_amount()
     return serving.scale(count)
 
@@ -178,6 +178,8 @@ def _resolve_unstated(mention: Mention) -> Serving:
     """Return the default portion, or two items for a plural such as "eggs"."""
     food = mention.food
     serving = build_serving(food, food.default, Basis.TYPICAL)
+    if not mention.is_plural and food.name.lower().endswith(serving.unit):
+        return replace(serving, amount=1)
     if is_bulk_unit(serving.unit) or serving.amount != 1:
         return serving
     is_small_item = food.get_kcal(serving.grams) <= MAX_PLURAL_ITEM_KCAL

@@ -1,7 +1,7 @@
 """Chooses the one portion question that a vague description deserves."""
 
 from collections.abc import Mapping, Sequence
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from fractions import Fraction
 
 from app.estimator.catalog.food import Food, Role
@@ -16,10 +16,10 @@ from app.estimator.types import Question, QuestionOption
 MIN_QUESTION_KCAL = 40
 MIN_QUESTION_SHARE = 0.45
 MIN_BOWL_GRAMS = 130
+MAX_SMALL_ITEM_GRAMS = 65
 
 _BOWL_CUPS = {"A small bowl": 1, "A regular bowl": 1.5, "A large bowl": 2.5}
-_GLASS_MILLILITERS = {"A small glass": 150, "A regular glass": 250, "A large glass": 450}
-_PORTION_FACTORS = {"A small portion": 0.5, "A regular portion": 1, "A large portion": 2}
+_SIZE_FACTORS = {"small": 0.55, "regular": 1, "large": 1.6}
 
 
 @dataclass(frozen=True, slots=True)
@@ -76,23 +76,30 @@ def _is_bare_name(item: Item) -> bool:
 
 
 def _list_servings(food: Food) -> dict[str, Serving]:
+    """Return a small, a regular and a large serving, keyed by label."""
     default = build_serving(food, food.default, Basis.APPROXIMATE)
     if food.group.role is Role.DRINK and default.grams >= MIN_BOWL_GRAMS:
-        return {label: _convert(food, ml, "ml") for label, ml in _GLASS_MILLILITERS.items()}
-    if default.unit in ("cup", "bowl", "plate") and default.grams >= MIN_BOWL_GRAMS:
-        return {label: _convert(food, cups, "cup") for label, cups in _BOWL_CUPS.items()}
-    is_counted = not is_bulk_unit(default.unit) and (
-        not split_size(default.unit)[0] or default.unit_grams < MIN_BOWL_GRAMS / 2
-    )
-    noun = format_in_sentence(food.name) if split_size(default.unit)[0] else default.unit
-    if (is_counted or default.unit in ("handful", "tbsp")) and default.grams < MIN_BOWL_GRAMS * 2:
-        step = max(round(default.amount / 2), 1)
-        counts = (step, 2 * step, (3 if default.unit_grams > 60 else 4) * step)
         return {
-            f"{count} {_format_unit(noun, count)}": default.scale(count / default.amount)
+            f"A {size} glass": _convert(food, 25 * round(default.grams * factor / 25), "ml")
+            for size, factor in _SIZE_FACTORS.items()
+        }
+    is_spooned = default.unit in ("cup", "bowl", "plate") or food.group.role is Role.DISH
+    if is_spooned and is_bulk_unit(default.unit) and default.grams >= MIN_BOWL_GRAMS:
+        return {label: _convert(food, cups, "cup") for label, cups in _BOWL_CUPS.items()}
+    is_sized = split_size(default.unit)[0] is not None
+    is_counted = default.unit in ("handful", "tbsp") or not is_bulk_unit(default.unit)
+    if is_counted and default.unit_grams <= (MAX_SMALL_ITEM_GRAMS if is_sized else MIN_BOWL_GRAMS):
+        noun = format_in_sentence(food.name) if is_sized else default.unit
+        step = max(round(default.amount / 2), 1)
+        counts = (step, 2 * step, (3 if default.unit_grams > 40 else 4) * step)
+        return {
+            f"{count} {_format_unit(noun, count)}": replace(default, amount=count)
             for count in counts
         }
-    return {label: default.scale(factor) for label, factor in _PORTION_FACTORS.items()}
+    return {
+        f"A {size} portion": default.scale(factor).round_amount()
+        for size, factor in _SIZE_FACTORS.items()
+    }
 
 
 def _convert(food: Food, amount: float, unit: str) -> Serving:

@@ -7,10 +7,11 @@ from app.estimator.text import vocabulary
 from app.estimator.text.composition import Item, Meal
 from app.estimator.text.lexicon import Lexicon
 from app.estimator.text.portions import Basis, resolve_addition
-from app.estimator.text.tokens import MODIFIER_STEMS
 from app.estimator.text.words import stem_name
 
 MAX_ALTERNATIVES = 4
+# A generic food is followed by its varieties.
+FORWARD_BIAS = 2.25
 MAX_SUGGESTIONS = 2
 MIN_SUGGESTION_KCAL = 20
 MIN_SUGGESTION_SHARE = 0.12
@@ -20,20 +21,19 @@ MIN_SUGGESTION_SHARE = 0.12
 def find_alternatives(name: str, group: Group, lexicon: Lexicon) -> tuple[str, ...]:
     """Return other everyday foods of `group`.
 
-    Foods that share more of the name come first. Data files list common foods first, so their
-    order breaks ties.
+    Foods that share more of the name come first. The data files list similar foods together, so
+    the distance in that order breaks ties.
     """
     stems = stem_name(name.split(" with")[0])
     own_food = lexicon.find_food(name)
-    nouns = set(stems) - MODIFIER_STEMS
     relatives = [food for food in lexicon.everyday_foods if food.group is group]
     position = relatives.index(own_food) if own_food in relatives else 0
     ranks = {}
     for index, food in enumerate(relatives):
         food_stems = lexicon.everyday_foods[food]
-        shared_count = (food_stems[-1] == stems[-1]) + bool(nouns.intersection(food_stems))
+        shared_count = (food_stems[-1] == stems[-1]) + len(set(stems).intersection(food_stems))
         if food is not own_food and not food.is_uncooked_form:
-            ranks[food.name] = (-shared_count, index if shared_count else abs(index - position))
+            ranks[food.name] = (-shared_count, abs(index - position - FORWARD_BIAS))
     return tuple(sorted(ranks, key=ranks.__getitem__)[:MAX_ALTERNATIVES])
 
 

@@ -74,7 +74,7 @@ def parse_number(text: str) -> float | None:
         number = Fraction(_THOUSANDS_SEPARATOR.sub("", text).replace(",", "."))
     except (ValueError, ZeroDivisionError):
         return None
-    return float(min(number, MAX_NUMBER))
+    return float(number) if number < MAX_NUMBER else MAX_NUMBER
 
 
 def classify_words(words: Sequence[Word], food_names: PhraseTable[bool]) -> list[Token]:

@@ -18,6 +18,7 @@ FLAVORS: frozenset[str] = frozenset(_words["flavors"])
 FILLED_DISHES: frozenset[str] = frozenset(_words["filled_dishes"])
 PLURAL_ONLY_WORDS: frozenset[str] = frozenset(_words["plural_only_words"])
 CLASS_WORDS: frozenset[str] = frozenset(_words["class_words"])
+CHAIN_NAMES: frozenset[str] = frozenset(_words["chain_names"])
 PLAIN_WORDS: frozenset[str] = frozenset(_words["plain_words"])
 CONNECTORS: Mapping[str, list[str]] = _words["connectors"]
 FOOD_SYNONYMS: Mapping[str, list[str]] = _words["synonyms"]

@@ -6,7 +6,7 @@ from collections.abc import Iterator, Mapping, Sequence
 from functools import lru_cache
 from typing import Generic, NamedTuple, TypeVar
 
-import Stemmer
+import Stemmer  # type: ignore[import-not-found]  # A C extension without type stubs.
 
 from app.estimator.text import vocabulary
 
