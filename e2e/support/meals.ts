@@ -38,7 +38,7 @@ export function getMealSummary(page: Page): Locator {
 export async function readKcal(locator: Locator): Promise<number> {
   const pattern = /([\d,]+)\s*kcal/;
   await expect(locator).toContainText(pattern);
-  return Number(pattern.exec(await locator.innerText())?.[1].replaceAll(',', ''));
+  return Number(pattern.exec(await locator.innerText())?.[1]?.replaceAll(',', ''));
 }
 
 export async function expectToday(page: Page): Promise<void> {
