@@ -165,6 +165,8 @@ def _is_remark(phrase: Phrase, previous: Phrase, following: Sequence[Phrase]) ->
     if phrase.quantity.has_article:
         return False
     if phrase.quantity.is_stated:
+        if phrase.link not in (Link.COMMA, Link.INSIDE):
+            return False
         return not previous.quantity.has_amount or following[0].link is not Link.COMMA
     return phrase.link is not Link.STOP
 
@@ -174,6 +176,8 @@ def _prepend(earlier: Phrase, phrase: Phrase) -> Phrase:
     link = max(earlier.link, phrase.link, key=list(Link).index)
     if phrase.link is Link.FROM:
         link = earlier.link
+    if phrase.link is Link.NOT and earlier.quantity.has_amount and len(phrase.words) > 1:
+        return replace(earlier, words=phrase.words[1:])  # "2 no bake cookies"
     if earlier.link is Link.NOT and earlier.words:
         return phrase
     if phrase.quantity.is_stated and not earlier.quantity.has_amount:

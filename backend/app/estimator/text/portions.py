@@ -10,10 +10,10 @@ from app.estimator.text.tokens import Kind
 from app.estimator.text.units import find_unit_grams, is_bulk_unit, split_size
 from app.estimator.text.words import stem_word
 
-MIN_SINGLE_ITEM_GRAMS = 10
 MAX_PLURAL_ITEM_KCAL = 220
 MIN_COUNT_READ_AS_GRAMS = 50
 SIDE_PORTION_FACTOR = 0.5
+WHOLE_PIZZA_INCHES = 14
 
 
 _PRODUCT_SIZES = ("mini", "fun size", "king size", "personal", "footlong", "6 inch")
@@ -62,6 +62,8 @@ def resolve_serving(mention: Mention, host: Food | None = None) -> Serving:
     unit = quantity.unit or _find_named_unit(mention)
     if unit and (serving := _resolve_unit(food, unit, quantity.size)):
         return serving.scale(count)
+    if quantity.unit:
+        mention = replace(mention, quantity=replace(quantity, size=None))  # "double shot latte"
     if (
         quantity.count is not None
         or quantity.size
@@ -132,6 +134,10 @@ def _resolve_items(mention: Mention, count: float, host: Food | None) -> Serving
     food, size = mention.food, mention.quantity.size
     if size and (grams := find_unit_grams(food, size)):
         return Serving(count, size, grams, Basis.COUNTED)
+    if size and size.endswith(vocabulary.LENGTH_UNIT) and food.group.name == "pizza":
+        area_ratio = (float(size.split()[0]) / WHOLE_PIZZA_INCHES) ** 2
+        whole_grams = find_unit_grams(food, "whole") or food.default_grams
+        return Serving(count * area_ratio * whole_grams, "g", 1, Basis.APPROXIMATE)
     item_unit = _find_item_unit(mention, count)
     if item_unit is None and count >= MIN_COUNT_READ_AS_GRAMS:
         return Serving(count, "g", 1, Basis.APPROXIMATE)

@@ -15,8 +15,10 @@ from app.estimator.text.phrases import Link, Phrase
 from app.estimator.text.tokens import Kind, Token
 
 NOUN_WEIGHT = 1.0
+DECISIVE_MODIFIER_WEIGHT = 1.4
 STRONG_MODIFIER_WEIGHT = 1.0
 WEAK_MODIFIER_WEIGHT = 0.5
+FAINT_MODIFIER_WEIGHT = 0.25
 HEAD_WEIGHT = 0.8
 PAIR_WEIGHT = 0.15
 CONNECTED_PAIR_WEIGHT = 0.45
@@ -87,4 +89,8 @@ def find_head(words: Sequence[Token]) -> Token:
 def _get_weight(word: Token) -> float:
     if word.kind is Kind.NOUN or (word.kind is Kind.UNIT and word.text in vocabulary.NAMING_UNITS):
         return NOUN_WEIGHT
+    if word.text in vocabulary.FAINT_MODIFIERS:
+        return FAINT_MODIFIER_WEIGHT
+    if word.text in vocabulary.DECISIVE_MODIFIERS:
+        return DECISIVE_MODIFIER_WEIGHT
     return STRONG_MODIFIER_WEIGHT if word.stem in STRONG_STEMS else WEAK_MODIFIER_WEIGHT

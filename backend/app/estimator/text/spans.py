@@ -5,10 +5,11 @@ from dataclasses import replace
 
 from app.estimator.catalog.food import Role
 from app.estimator.text import vocabulary
+from app.estimator.text.documents import format_head_term
 from app.estimator.text.index import Match
 from app.estimator.text.lexicon import Lexicon
 from app.estimator.text.phrases import ATTACHING_LINKS, Link, Phrase
-from app.estimator.text.search import HEAD_WEIGHT, find_match
+from app.estimator.text.search import HEAD_WEIGHT, find_head, find_match
 from app.estimator.text.words import stem_words
 
 MAX_JOINED_PHRASES = 5
@@ -65,7 +66,7 @@ def _choose_spans(phrases: Sequence[Phrase], lexicon: Lexicon) -> list[Sequence[
             if len(span) > 1 and not _can_join(span[0], span[1]):
                 break
             match = find_match(span, lexicon)
-            if len(span) == 1 or (match and not _is_plain_list(span)):
+            if len(span) == 1 or (match and not _is_plain_list(span) and _has_head(span, match)):
                 score = max(match.score - HEAD_WEIGHT, 0) if match else 0
                 score += _compute_join_bonus(span, match) if match else 0
                 options.append((best[start][0] + score, [*best[start][1], span]))
@@ -77,6 +78,14 @@ def _can_join(first: Phrase, second: Phrase) -> bool:
     if second.link is Link.STOP or second.quantity.has_amount or first.link is Link.NOT:
         return False
     return second.link in (*ATTACHING_LINKS, Link.FROM) or not second.quantity.is_stated
+
+
+def _has_head(span: Sequence[Phrase], match: Match) -> bool:
+    """Return False for "hamburger bun" as the match of "hamburger on a bun"."""
+    is_attached = span[1].link in ATTACHING_LINKS
+    is_dish = match.document.food.group.role is Role.DISH
+    head_term = format_head_term(find_head(span[0].words).stem)
+    return not is_attached or is_dish or head_term in match.document.order_terms
 
 
 def _is_plain_list(span: Sequence[Phrase]) -> bool:
