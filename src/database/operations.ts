@@ -30,3 +30,7 @@ export function findPhotoKey(operation: Operation): string | null {
   if (operation.type !== 'createMeal' || operation.body.source === 'text') return null;
   return operation.body.photoKey ?? null;
 }
+
+export function isCreation({ type }: Operation): boolean {
+  return type === 'createMeal' || type === 'createWeight';
+}

@@ -95,8 +95,7 @@ async function stopSession(expiredEmail: string | null = null): Promise<void> {
   stopLiveUpdates();
   closeApiSession();
   useSessionStore.setState({ phase: 'signedOut', expiredEmail });
-  await stopSync();
-  await getServices().tokenStorage.remove();
+  await Promise.all([stopSync(), getServices().tokenStorage.remove()]);
 }
 
 function expireSession(): Promise<void> {

@@ -1,6 +1,6 @@
 /** The ways in which the user's actions enter and leave the outbox. */
 import { readDatabase, writeDatabase } from '../database/connection';
-import type { Operation } from '../database/operations';
+import { isCreation, type Operation } from '../database/operations';
 import {
   insertOutboxEntry,
   listOutbox,
@@ -27,7 +27,7 @@ export async function recordDeletion(
   type: 'deleteMeal' | 'deleteWeight',
 ): Promise<Undo> {
   await writeDatabase((sql) => insertOutboxEntry(sql, entityId, { type }, 'held'));
-  const releaseTimer = setTimeout(() => void releaseDeletions(entityId), UNDO_PERIOD_MS);
+  const releaseTimer = setTimeout(() => void releaseDeletion(entityId), UNDO_PERIOD_MS);
   return () => {
     clearTimeout(releaseTimer);
     return removeFromOutbox((outbox) =>
@@ -36,19 +36,26 @@ export async function recordDeletion(
   };
 }
 
-/** Makes held deletions final: that of `entityId`, or else all. They supersede unsent edits. */
-export async function releaseDeletions(entityId?: string): Promise<void> {
-  const deletions = (await readDatabase(listOutbox)).filter(
-    (entry) => entry.state === 'held' && (entityId ?? entry.entityId) === entry.entityId,
-  );
-  for (const deletion of deletions) {
-    await removeFromOutbox(
-      (outbox) =>
-        outbox.filter((entry) => entry.entityId === deletion.entityId && entry.id !== deletion.id),
-      (sql) => updateOutboxEntry(sql, { ...deletion, state: 'pending' }),
-    );
+/** Makes all held deletions final. */
+export async function releaseDeletions(): Promise<void> {
+  const outbox = await readDatabase(listOutbox);
+  for (const entry of outbox) {
+    if (entry.state === 'held') await releaseDeletion(entry.entityId);
   }
-  if (deletions.length > 0) void requestSync();
+}
+
+/** A deletion supersedes the entity's other entries. One transaction, so Undo cannot interleave. */
+async function releaseDeletion(entityId: string): Promise<void> {
+  let deletion: OutboxEntry | undefined;
+  await removeFromOutbox(
+    (outbox) => {
+      const entries = outbox.filter((entry) => entry.entityId === entityId);
+      deletion = entries.find((entry) => entry.state === 'held');
+      return deletion ? entries.filter((entry) => entry !== deletion) : [];
+    },
+    async (sql) => deletion && updateOutboxEntry(sql, { ...deletion, state: 'pending' }),
+  );
+  void requestSync();
 }
 
 export async function findRejectedChange(entityId: string): Promise<OutboxEntry | undefined> {
@@ -72,8 +79,12 @@ export async function retryRejectedChange(
 
 /** Discarding a rejected creation removes the meal or weight. */
 export async function discardRejectedChange(entityId: string): Promise<void> {
-  await removeFromOutbox((outbox) =>
-    outbox.filter((entry) => entry.entityId === entityId && entry.state === 'rejected'),
-  );
+  await removeFromOutbox((outbox) => {
+    const entries = outbox.filter((entry) => entry.entityId === entityId);
+    const rejectedEntries = entries.filter((entry) => entry.state === 'rejected');
+    return rejectedEntries.some(({ operation }) => isCreation(operation))
+      ? entries
+      : rejectedEntries;
+  });
   void requestSync();
 }

@@ -17,7 +17,7 @@ export function projectMeal(meal: Meal | null, { operation, createdAt }: OutboxE
     case 'retryMeal':
       return meal.status === 'failed' ? restartEstimate(meal) : meal;
     case 'describeMeal':
-      return restartEstimate({ ...meal, text: operation.body.text });
+      return describeMeal(meal, operation.body.text);
     case 'enterMealManually':
       return enterManually(meal, operation.body);
     case 'addFood':
@@ -117,6 +117,11 @@ function setPortionFactor(meal: Meal, portionFactor: number): Meal {
   return { ...replaceFoods(meal, foods), status: meal.status, portionFactor };
 }
 
+function describeMeal(meal: Meal, text: string): Meal {
+  const isUnchanged = text === meal.text && meal.failureCode === null;
+  return isUnchanged ? meal : restartEstimate({ ...meal, text });
+}
+
 function enterManually(meal: Meal, entry: Schemas['ManualEntry']): Meal {
   return {
     ...replaceFoods(meal, entry.foods.map(createKnownFood)),
@@ -155,7 +160,8 @@ function restartEstimate(meal: Meal): Meal {
 }
 
 function createKnownFood({ nutrients, ...knownFood }: Schemas['KnownFood']): Food {
-  return { ...createFood(knownFood.id, knownFood.name, nutrients), ...knownFood };
+  const food = { ...createFood(knownFood.id, knownFood.name, nutrients), ...knownFood };
+  return { ...food, userEdited: food.numbersTyped };
 }
 
 function createFood(id: string, name: string, nutrients: Nutrients | null): Food {

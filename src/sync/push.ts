@@ -1,13 +1,13 @@
 import { ApiError, GATEWAY_ERROR_CODE } from '../api/errors';
 import { readDatabase, writeDatabase } from '../database/connection';
-import { PROFILE_ENTITY_ID } from '../database/operations';
+import { findPhotoKey, PROFILE_ENTITY_ID } from '../database/operations';
 import { listOutbox, updateOutboxEntry, type OutboxEntry } from '../database/outbox';
 import { removeFromOutbox } from './outboxCleanup';
 import { sendOperation } from './sendOperation';
 
 /**
  * Sends the outbox in order. An entry that cannot go on blocks only the later entries of its own
- * meal or weight. Resolves to false when a server error left an entry to retry, and rejects when
+ * meal or weight. Resolves to false when a failure left an entry to retry, and rejects when
  * the server is unreachable or the session has ended.
  */
 export async function pushOutbox(): Promise<boolean> {
@@ -18,9 +18,8 @@ export async function pushOutbox(): Promise<boolean> {
     try {
       await pushEntry(entry);
     } catch (error) {
-      if (!(error instanceof ApiError) || error.status === null || error.status === 401)
-        throw error;
-      if (isRejection(error.status, error.code)) await settleRejection(entry, error.code);
+      if (affectsAllEntries(error, entry)) throw error;
+      if (error instanceof ApiError && isRejection(error)) await settleRejection(entry, error.code);
       else deferredEntityIds.add(entry.entityId);
     }
   }
@@ -43,8 +42,14 @@ async function pushEntry(entry: OutboxEntry): Promise<void> {
   await removeFromOutbox(() => [entry], saveResponse);
 }
 
-function isRejection(status: number, code: string): boolean {
-  return status === 413 || (status < 500 && code !== GATEWAY_ERROR_CODE);
+/** On a slow connection an upload can time out while smaller requests succeed. */
+function affectsAllEntries(error: unknown, entry: OutboxEntry): boolean {
+  if (!(error instanceof ApiError)) return false;
+  return error.status === 401 || (error.status === null && findPhotoKey(entry.operation) === null);
+}
+
+function isRejection({ status, code }: ApiError): boolean {
+  return status === 413 || (status !== null && status < 500 && code !== GATEWAY_ERROR_CODE);
 }
 
 async function settleRejection(entry: OutboxEntry, code: string): Promise<void> {

@@ -25,6 +25,12 @@ export type Transport = (request: ApiRequest) => Promise<ApiResponse>;
 
 export type App = ReturnType<typeof requireAppModules>;
 
+const DENIED_PUSH: Services['push'] = {
+  register: async () => null,
+  getRegistration: async () => null,
+  onReceive: () => () => undefined,
+};
+
 export class TestDevice {
   app!: App;
   /** The URIs of the photos that await upload, by photo key. */
@@ -65,7 +71,7 @@ export class TestDevice {
         ...bindToProcess(this.createPhotoFiles(), signal),
         findUri: (photoKey: string) => this.photoUris.get(photoKey) ?? null,
       },
-      push: { register: async () => null },
+      push: DENIED_PUSH,
     } as Services);
     await this.app.restoreSession(bindToProcess(this.connection, signal));
   }
@@ -122,6 +128,7 @@ function requireAppModules() {
     ...jest.requireActual<typeof import('../services/registry')>('../services/registry'),
     ...jest.requireActual<typeof import('../store/accountStore')>('../store/accountStore'),
     ...jest.requireActual<typeof import('../store/allowance')>('../store/allowance'),
+    ...jest.requireActual<typeof import('../store/circleCache')>('../store/circleCache'),
     ...jest.requireActual<typeof import('../store/mealActions')>('../store/mealActions'),
     ...jest.requireActual<typeof import('../store/mealQueries')>('../store/mealQueries'),
     ...jest.requireActual<typeof import('../store/sessionStore')>('../store/sessionStore'),

@@ -43,7 +43,7 @@ export function scaleFood(food: Food, factor: number): Food {
 
 /** The size of `amount` `unit` relative to `food`, or null when only the server can tell. */
 export function findPortionFactor(food: Food, amount: number, unit: string): number | null {
-  if (unit === food.unit) return amount / food.amount;
+  if (unit === food.unit && food.amount > 0) return amount / food.amount;
   const unitOption = food.units.find((option) => option.unit === unit);
   return unitOption && food.grams ? (amount * unitOption.grams) / food.grams : null;
 }
