@@ -40,8 +40,13 @@ export default defineConfig({
     },
   },
   projects: [
-    { name: 'e2e', testDir: 'e2e', testIgnore: ['screenshots/**', 'benchmarks/**'] },
+    {
+      name: 'e2e',
+      testDir: 'e2e',
+      testIgnore: ['screenshots/**', 'benchmarks/**', 'simulation/**'],
+    },
     { name: 'screenshots', testDir: 'e2e/screenshots', timeout: 300_000 },
+    { name: 'benchmarks', testDir: 'e2e/benchmarks', timeout: 900_000 },
   ],
   webServer: [
     {
