@@ -4,18 +4,19 @@ import asyncio
 import json
 import signal
 from contextlib import suppress
+from dataclasses import dataclass
 from typing import Any
 from uuid import UUID
 
+import structlog
 from arq import ArqRedis, cron
 from arq.cron import CronJob
 from arq.worker import Worker, func
 from redis.asyncio import ConnectionPool
-from redis.asyncio.retry import Retry
-from redis.backoff import ConstantBackoff
-from redis.exceptions import ConnectionError as RedisConnectionError
+from redis.exceptions import RedisError
 
 from app.core.errors import NotFoundError, UnauthorizedError
+from app.core.events import RECONNECT_DELAY_SECONDS
 from app.core.jobs import QueueName, get_queue_key, serialize_job
 from app.core.logging import configure_logging
 from app.core.settings import ProductionSettings, Settings
@@ -34,14 +35,28 @@ from app.services import (
 )
 from app.services.sign_in_codes import purge_expired_codes
 
+logger = structlog.get_logger()
+
 JobContext = dict[Any, Any]
 """The runtime and the photo estimator. arq's types require the parameter name `ctx`."""
 
-JOB_TIMEOUT_SECONDS = 15
+
+@dataclass(frozen=True)
+class QueueOptions:
+    concurrent_job_count: int
+    job_timeout_seconds: int = 15
+    """arq locks a killed worker's job for the queue's longest timeout plus 10 seconds."""
+    poll_delay_seconds: float = 0.02
+
+
+QUEUES: dict[QueueName, QueueOptions] = {
+    "default": QueueOptions(concurrent_job_count=10),
+    # A backlog of photos never delays a text estimate.
+    "photos": QueueOptions(concurrent_job_count=2),
+    "schedules": QueueOptions(5, job_timeout_seconds=300, poll_delay_seconds=0.5),
+}
 SUBSCRIPTION_CHECK_TIMEOUT_SECONDS = 55
-POLL_DELAY_SECONDS = 0.02
-CONCURRENT_JOB_COUNTS: dict[QueueName, int] = {"default": 10, "photos": 2}
-"""Photos have their own queue, so that their backlog never delays a text estimate."""
+REDIS_TIMEOUT_SECONDS = 10
 
 
 async def estimate_meal(ctx: JobContext, user_id: str, meal_id: str, version: int) -> None:
@@ -82,7 +97,7 @@ async def purge_expired_data(ctx: JobContext) -> None:
 def create_schedules(key_prefix: str) -> list[CronJob]:
     """arq derives a job's id from its name, so the prefix separates deployments in one Redis."""
     return [
-        cron(sweep_estimates, name=f"{key_prefix}:sweep", second=set(range(0, 60, 10))),
+        cron(sweep_estimates, name=f"{key_prefix}:sweep", second=set(range(0, 60, 5))),
         cron(purge_expired_data, name=f"{key_prefix}:purge", minute=set(range(0, 60, 10))),
         cron(
             check_subscriptions,
@@ -94,15 +109,17 @@ def create_schedules(key_prefix: str) -> list[CronJob]:
 
 def create_queue_worker(queue_name: QueueName, ctx: JobContext) -> Worker:
     settings: Settings = ctx["runtime"].settings
-    # Unlike the API, the worker waits for Redis without limit; otherwise arq would exit.
+    queue = QUEUES[queue_name]
     connection_pool = ConnectionPool.from_url(
         settings.redis_url,
-        retry=Retry(ConstantBackoff(1), retries=-1),
-        retry_on_error=[RedisConnectionError],
+        socket_connect_timeout=REDIS_TIMEOUT_SECONDS,
+        socket_timeout=REDIS_TIMEOUT_SECONDS,
     )
     return Worker(
         functions=[func(estimate_meal), func(estimate_foods), func(notify_estimate_finished)],
-        cron_jobs=create_schedules(settings.redis_key_prefix) if queue_name == "default" else None,
+        cron_jobs=create_schedules(settings.redis_key_prefix)
+        if queue_name == "schedules"
+        else None,
         queue_name=get_queue_key(settings.redis_key_prefix, queue_name),
         redis_pool=ArqRedis(
             connection_pool, job_serializer=serialize_job, job_deserializer=json.loads
@@ -110,12 +127,28 @@ def create_queue_worker(queue_name: QueueName, ctx: JobContext) -> Worker:
         job_serializer=serialize_job,
         job_deserializer=json.loads,
         ctx=dict(ctx),
-        max_jobs=CONCURRENT_JOB_COUNTS[queue_name],
-        job_timeout=JOB_TIMEOUT_SECONDS,
+        max_jobs=queue.concurrent_job_count,
+        job_timeout=queue.job_timeout_seconds,
         keep_result=0,
-        poll_delay=POLL_DELAY_SECONDS,
+        poll_delay=queue.poll_delay_seconds,
         handle_signals=False,
     )
+
+
+async def serve_queue(queue_name: QueueName, ctx: JobContext) -> None:
+    """An arq worker exits on any Redis error, so a new one replaces it until Redis is back."""
+    while True:
+        worker = create_queue_worker(queue_name, ctx)
+        connection_pool = worker.pool.connection_pool
+        try:
+            await worker.async_run()
+        except RedisError as error:
+            logger.error("queue_disconnected", queue=queue_name, error_type=type(error).__name__)
+        finally:
+            # close() cancels the running jobs, and then fails if Redis is unreachable.
+            await asyncio.gather(worker.close(), return_exceptions=True)
+            await connection_pool.disconnect()
+        await asyncio.sleep(RECONNECT_DELAY_SECONDS)
 
 
 async def serve_queues(runtime: Runtime) -> None:
@@ -125,12 +158,9 @@ async def serve_queues(runtime: Runtime) -> None:
         "runtime": runtime,
         "photo_estimator": PhotoEstimator(runtime.settings.photo_model_directory),
     }
-    workers = [create_queue_worker(queue_name, ctx) for queue_name in CONCURRENT_JOB_COUNTS]
-    try:
-        await asyncio.gather(*(worker.async_run() for worker in workers))
-    finally:
-        for worker in workers:
-            await worker.close()
+    async with asyncio.TaskGroup() as tasks:
+        for queue_name in QUEUES:
+            tasks.create_task(serve_queue(queue_name, ctx))
 
 
 async def run_worker(settings: Settings, integrations: Integrations) -> None:

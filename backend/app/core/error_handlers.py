@@ -6,10 +6,10 @@ import structlog
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
-from sqlalchemy.exc import DBAPIError, IntegrityError
-from sqlalchemy.exc import TimeoutError as PoolTimeoutError
+from sqlalchemy.exc import IntegrityError
 from starlette.exceptions import HTTPException
 
+from app.core.database import STORAGE_ERRORS
 from app.core.errors import ApiError
 
 logger = structlog.get_logger()
@@ -51,12 +51,12 @@ def add_error_handlers(app: FastAPI) -> None:
     async def handle_integrity_error(_: Request, __: IntegrityError) -> JSONResponse:
         return create_error_response(409, "conflict", "An id in the request is already in use.")
 
-    @app.exception_handler(DBAPIError)
-    @app.exception_handler(PoolTimeoutError)
-    @app.exception_handler(OSError)
     async def handle_storage_error(_: Request, error: Exception) -> JSONResponse:
         logger.error("storage_unavailable", error_type=type(error).__name__)
         return create_error_response(503, "unavailable", "Storage is unavailable. Retry later.")
+
+    for error_type in STORAGE_ERRORS:
+        app.add_exception_handler(error_type, handle_storage_error)
 
 
 def _replace_surrogates(text: str) -> str:

@@ -9,7 +9,7 @@ from redis.exceptions import RedisError
 
 logger = structlog.get_logger()
 
-QueueName = Literal["default", "photos"]
+QueueName = Literal["default", "photos", "schedules"]
 
 
 def serialize_job(job: dict[str, Any]) -> bytes:

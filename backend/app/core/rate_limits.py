@@ -2,6 +2,7 @@
 
 import math
 import time
+from collections.abc import Awaitable, Callable
 from dataclasses import dataclass
 
 import limits
@@ -39,9 +40,18 @@ class RateLimiter:
 
     async def consume(self, limit: RateLimit, key: object) -> None:
         """Count one use of `limit` by `key`, or raise `RateLimitError`."""
+        await self._enforce(self._strategy.hit, limit, key)
+
+    async def require_capacity(self, limit: RateLimit, key: object) -> None:
+        """Raise `RateLimitError` if `key` has used up `limit`, and count nothing."""
+        await self._enforce(self._strategy.test, limit, key)
+
+    async def _enforce(
+        self, is_allowed: Callable[..., Awaitable[bool]], limit: RateLimit, key: object
+    ) -> None:
         rate = limits.parse(limit.rate)
         try:
-            if await self._strategy.hit(rate, limit.name, str(key)):
+            if await is_allowed(rate, limit.name, str(key)):
                 return
             window = await self._strategy.get_window_stats(rate, limit.name, str(key))
         except StorageError as error:

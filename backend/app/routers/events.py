@@ -3,9 +3,10 @@
 import asyncio
 from contextlib import suppress
 
-from fastapi import APIRouter, WebSocket, WebSocketDisconnect
+from fastapi import APIRouter, WebSocket, WebSocketDisconnect, status
 from pydantic import ValidationError
 
+from app.core.database import STORAGE_ERRORS
 from app.core.errors import UnauthorizedError
 from app.routers.dependencies import AppRuntime
 from app.runtime import Runtime
@@ -30,6 +31,9 @@ async def stream_events(websocket: WebSocket, runtime: AppRuntime) -> None:
     except* (UnauthorizedError, ValidationError, TimeoutError):
         with suppress(WebSocketDisconnect, RuntimeError):
             await websocket.close(UNAUTHORIZED_CLOSE_CODE)
+    except* STORAGE_ERRORS:
+        with suppress(WebSocketDisconnect, RuntimeError):
+            await websocket.close(status.WS_1013_TRY_AGAIN_LATER)
     except* WebSocketDisconnect:
         pass
 

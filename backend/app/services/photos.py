@@ -33,9 +33,21 @@ _image_executor = ThreadPoolExecutor(max_workers=2, thread_name_prefix="image")
 async def upload_photo(
     db: AsyncSession, runtime: Runtime, user_id: UUID, photo_key: UUID, image_bytes: bytes
 ) -> None:
+    """A storage failure does not count toward the limit, since the device retries it unprompted."""
     # Authentication opened a transaction; its connection is not held during decoding.
     await db.close()
+    await runtime.rate_limiter.require_capacity(UPLOAD_LIMIT, user_id)
+    try:
+        await _store_photo(db, runtime, user_id, photo_key, image_bytes)
+    except InvalidInputError:
+        await runtime.rate_limiter.consume(UPLOAD_LIMIT, user_id)
+        raise
     await runtime.rate_limiter.consume(UPLOAD_LIMIT, user_id)
+
+
+async def _store_photo(
+    db: AsyncSession, runtime: Runtime, user_id: UUID, photo_key: UUID, image_bytes: bytes
+) -> None:
     try:
         jpegs_by_size = await asyncio.get_running_loop().run_in_executor(
             _image_executor, _encode_sizes, image_bytes
