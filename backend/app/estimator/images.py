@@ -25,6 +25,9 @@ def decode_image(image_bytes: bytes) -> Image.Image:
         with Image.open(BytesIO(image_bytes), formats=SUPPORTED_FORMATS) as image:
             if image.width * image.height > MAX_PIXEL_COUNT:
                 raise ImageTooLargeError
+            # The shorter edge would be scaled to 0 pixels.
+            if max(image.size) > min(image.size) * MAX_DECODED_EDGE:
+                raise InvalidImageError(f"The image's aspect ratio exceeds {MAX_DECODED_EDGE}:1.")
             image.thumbnail((MAX_DECODED_EDGE, MAX_DECODED_EDGE), reducing_gap=1.0)
             upright_image = ImageOps.exif_transpose(image).convert("RGBA")
     except Image.DecompressionBombError as error:

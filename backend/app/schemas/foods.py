@@ -8,13 +8,14 @@ from app.models.meal import FoodStatus
 from app.schemas.base import RequestBody, ResponseBody
 
 MAX_FOOD_KCAL = 100_000
+MAX_NUTRIENT_GRAMS = 25_000
 MAX_NAME_LENGTH = 200
 
 FoodName = Annotated[str, Field(min_length=1, max_length=MAX_NAME_LENGTH)]
 Unit = Annotated[str, Field(min_length=1, max_length=40)]
 Amount = Annotated[float, Field(ge=0.001, le=100_000)]
 Grams = Annotated[float, Field(ge=0.001, le=1_000_000)]
-NutrientGrams = Annotated[float, Field(ge=0, le=25_000)]
+NutrientGrams = Annotated[float, Field(ge=0, le=MAX_NUTRIENT_GRAMS)]
 
 
 class NutrientsInput(RequestBody):

@@ -70,6 +70,10 @@ async def enter_meal_manually(
 ) -> Meal:
     """Replace the meal's foods with typed numbers. An estimate in progress is discarded."""
     user, meal = await begin_meal_change(db, user_id, meal_id)
+    # A repeated request must not undo the edits that followed the first.
+    if any(food.id == body.foods[0].id for food in meal.foods):
+        return meal
+    await require_not_deleted(db, user, "food", body.foods[0].id)
     release_estimate(user, meal)
     meal.foods.clear()
     await db.flush()

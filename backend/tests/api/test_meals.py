@@ -163,3 +163,16 @@ async def test_replayed_creation_does_not_restore_a_deleted_meal(account):
     response = await account.post("/meals", json=body)
 
     assert response.json()["code"] == "not_found"
+
+
+async def test_replayed_manual_entry_keeps_a_food_added_since(account):
+    meal = await account.call("POST", "/meals", build_text_meal())
+    path = f"/meals/{meal['id']}/foods"
+    entry = {"name": "Soup", "foods": [build_known_food()]}
+    await account.call("PUT", path, entry)
+    addition = {key: build_known_food("Bread")[key] for key in ("id", "name", "nutrients")}
+    await account.call("POST", path, addition)
+
+    meal = await account.call("PUT", path, entry)
+
+    assert [food["name"] for food in meal["foods"]] == ["Soup", "Bread"]
