@@ -5,6 +5,8 @@ import type { MealSlot } from '../api/types';
 /** A calendar date as `YYYY-MM-DD`. It has no time zone, and sorts as text. */
 export type LocalDate = string;
 
+const RECENT_DAY_COUNT = 90;
+
 export function formatLocalDate(date: Date): LocalDate {
   return format(date, 'yyyy-MM-dd');
 }
@@ -23,10 +25,14 @@ export function countDaysBetween(from: LocalDate, to: LocalDate): number {
   return (Date.parse(to) - Date.parse(from)) / millisecondsInDay;
 }
 
-/** "Jan 8", with the year when it is not that of `today`. */
+/** "Jan 8", with the year when it is another year's and not recent. */
 export function formatShortDate(localDate: LocalDate, today: LocalDate): string {
   const date = parseLocalDate(localDate);
-  return format(date, isSameYear(date, parseLocalDate(today)) ? 'MMM d' : 'MMM d, yyyy');
+  const isRecent = Math.abs(countDaysBetween(localDate, today)) <= RECENT_DAY_COUNT;
+  return format(
+    date,
+    isRecent || isSameYear(date, parseLocalDate(today)) ? 'MMM d' : 'MMM d, yyyy',
+  );
 }
 
 export function getDefaultSlot(now: Date): MealSlot {

@@ -1,4 +1,4 @@
-import { format } from 'date-fns';
+import { type Day, format } from 'date-fns';
 import { getCalendars, getLocales } from 'expo-localization';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,7 +15,13 @@ import { FieldMessage } from './TextField';
 export const PICKER_LOCALE = `en-${getLocales()[0].regionCode ?? 'US'}`;
 registerTranslation(PICKER_LOCALE, en);
 
-const MONDAY = 2;
+const MONDAY = 1;
+
+/** The first day of the device's week, where 0 is Sunday. */
+export function getFirstWeekday(): Day {
+  const { firstWeekday } = getCalendars()[0];
+  return firstWeekday ? ((firstWeekday - 1) as Day) : MONDAY;
+}
 
 /** All dates are `YYYY-MM-DD` strings. */
 interface DateFieldProps {
@@ -54,7 +60,7 @@ export function DatePicker({
       locale={PICKER_LOCALE}
       label={label}
       saveLabel={t('common.actions.done')}
-      startWeekOnMonday={getCalendars()[0].firstWeekday === MONDAY}
+      startWeekOnMonday={getFirstWeekday() === MONDAY}
       date={parseOptionalDate(value)}
       validRange={{ startDate: parseOptionalDate(minDate), endDate: parseOptionalDate(maxDate) }}
       startYear={parseOptionalDate(minDate)?.getFullYear()}

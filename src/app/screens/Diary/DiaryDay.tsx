@@ -1,12 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import type { LocalMeal } from '../../../store/mealQueries';
 import { useIsOffline } from '../../../store/syncStore';
 import type { LocalDate } from '../../../utils/dates';
 import { Button, EmptyState, SectionHeader, Skeleton } from '../../components';
 import { useIsHistoryComplete } from '../../components/HistoryDownloadNotice';
 import { DayTotals, formatDay, MealRow } from '../../components/meals';
-import { radii } from '../../styles/theme';
+import { radii, spacing } from '../../styles/theme';
 import { getDailyAverage } from './average';
 import { AverageCard } from './AverageCard';
 
@@ -15,9 +16,10 @@ interface DiaryDayProps {
   meals: LocalMeal[];
   date: LocalDate;
   today: LocalDate;
+  onSelect: (date: LocalDate) => void;
 }
 
-export function DiaryDay({ meals, date, today }: DiaryDayProps) {
+export function DiaryDay({ meals, date, today, onSelect }: DiaryDayProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isOffline = useIsOffline();
@@ -30,14 +32,28 @@ export function DiaryDay({ meals, date, today }: DiaryDayProps) {
     <Button
       variant="tonal"
       icon="add"
-      label={t('diary.addMeal')}
+      label={t('common.tabs.addMeal')}
+      aria-label={t('diary.addMeal')}
       onPress={() => navigation.navigate('AddMeal', { localDate: date })}
     />
   );
   return (
     <>
       {dayMeals.length > 0 && <DayTotals meals={dayMeals} date={date} />}
-      <SectionHeader title={formatDay(date, today)} />
+      <SectionHeader
+        title={formatDay(date, today)}
+        action={
+          date !== today && (
+            <Button
+              isCompact
+              variant="link"
+              label={t('diary.goToToday')}
+              onPress={() => onSelect(today)}
+              style={styles.todayButton}
+            />
+          )
+        }
+      />
       {dayMeals.map((meal) => (
         <MealRow key={meal.id} meal={meal} />
       ))}
@@ -64,3 +80,8 @@ export function DiaryDaySkeleton() {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  // The touch target extends beyond the heading's line instead of making it taller.
+  todayButton: { marginVertical: -spacing.md, paddingHorizontal: 0 },
+});

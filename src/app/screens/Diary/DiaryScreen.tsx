@@ -1,5 +1,3 @@
-import type { Day } from 'date-fns';
-import { useCalendars } from 'expo-localization';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useMeals } from '../../../store/mealQueries';
@@ -7,6 +5,7 @@ import { requestSync } from '../../../store/syncStore';
 import { useToday } from '../../../store/todayStore';
 import { shiftLocalDate, type LocalDate } from '../../../utils/dates';
 import { Notice, Screen } from '../../components';
+import { getFirstWeekday } from '../../components/DatePicker';
 import { HistoryDownloadNotice } from '../../components/HistoryDownloadNotice';
 import { playSelectionHaptic } from '../../haptics';
 import type { TabScreenProps } from '../../navigation/types';
@@ -16,16 +15,12 @@ import { DiaryHeader } from './DiaryHeader';
 import { SwipeArea } from './SwipeArea';
 import { DAYS_PER_WEEK, getWeekStart } from './week';
 
-/** expo-localization numbers the weekdays from Sunday = 1. */
-const MONDAY = 2;
-
 /** The selected date is a route parameter, so that the tab bar's "+" can add a meal to it. */
 export function DiaryScreen({ navigation, route }: TabScreenProps<'Diary'>) {
   const { t } = useTranslation();
   const today = useToday();
   const date = route.params?.localDate ?? today;
-  const [{ firstWeekday }] = useCalendars();
-  const weekStart = getWeekStart(date, ((firstWeekday ?? MONDAY) - 1) as Day);
+  const weekStart = getWeekStart(date, getFirstWeekday());
   // One read serves every day of the week strip, and each day's seven-day average.
   const {
     data: meals,
@@ -68,7 +63,7 @@ export function DiaryScreen({ navigation, route }: TabScreenProps<'Diary'>) {
           />
         )}
         {meals ? (
-          <DiaryDay meals={meals} date={date} today={today} />
+          <DiaryDay meals={meals} date={date} today={today} onSelect={selectDate} />
         ) : (
           !isError && <DiaryDaySkeleton />
         )}

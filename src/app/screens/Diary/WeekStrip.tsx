@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { parseLocalDate, shiftLocalDate, type LocalDate } from '../../../utils/dates';
 import { Text, Touchable } from '../../components';
-import { createStyles, spacing } from '../../styles/theme';
+import { createStyles, radii, sizes } from '../../styles/theme';
 import { SwipeArea } from './SwipeArea';
 import { DAYS_PER_WEEK, listWeekDates } from './week';
 
@@ -73,9 +73,20 @@ function DayButton({ date, today, isSelected, onPress }: DayButtonProps) {
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  // The negative margin keeps each day 44 points wide on a 320-point screen.
-  week: { flexDirection: 'row', marginHorizontal: -14, justifyContent: 'space-evenly' },
-  day: { width: 44, alignItems: 'center', paddingVertical: spacing.sm - 2, borderRadius: 16 },
+  // On a 320-point screen, the minimum width extends into the screen's margins.
+  week: {
+    width: '100%',
+    minWidth: DAYS_PER_WEEK * sizes.touchTarget,
+    alignSelf: 'center',
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+  },
+  day: {
+    width: sizes.touchTarget,
+    alignItems: 'center',
+    paddingVertical: 6,
+    borderRadius: radii.thumbnail,
+  },
   selected: { backgroundColor: colors.inverse },
   future: { opacity: 0.35 },
 }));

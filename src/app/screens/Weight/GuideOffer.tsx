@@ -7,7 +7,7 @@ import type { Guide, Schemas } from '../../../api/types';
 import { previewGuide, saveGuide, useGuide, useProfile } from '../../../store/accountStore';
 import { useToday } from '../../../store/todayStore';
 import { formatNumber } from '../../../utils/numbers';
-import { Button, Card, FieldMessage, showSnackbar, Text } from '../../components';
+import { Button, Card, showSnackbar, Text } from '../../components';
 import { describeApiError } from '../../errorMessages';
 import { playSaveHaptic } from '../../haptics';
 import { useUnits } from '../../hooks/useUnits';
@@ -71,7 +71,11 @@ function GuideOfferCard({ guide, inputs, onClose }: GuideOfferCardProps) {
         </Text>
         <Text color="textSecondary">{sentences.filter(Boolean).join(' ')}</Text>
       </View>
-      {update.isError && !isGoalRefused && <FieldMessage error={describeApiError(update.error)} />}
+      {update.isError && !isGoalRefused && (
+        <Text role="alert" variant="caption" color="error">
+          {describeApiError(update.error)}
+        </Text>
+      )}
       <View style={styles.actions}>
         <Button
           isCompact

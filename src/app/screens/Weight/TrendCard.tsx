@@ -1,12 +1,12 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useToday } from '../../../store/todayStore';
 import { useWeights, type LocalWeight } from '../../../store/weightStore';
 
 import { formatShortDate, shiftLocalDate } from '../../../utils/dates';
 import { formatNumber, roundTo } from '../../../utils/numbers';
-import { Card, ChipGroup, Notice, Skeleton, Text } from '../../components';
+import { Card, ChipGroup, IconTile, Notice, Skeleton, Text } from '../../components';
 import { useUnits } from '../../hooks/useUnits';
 import { spacing } from '../../styles/theme';
 import {
@@ -21,13 +21,16 @@ import { formatWeightValue } from './formatWeight';
 import { CHART_HEIGHT, WeightChart } from './WeightChart';
 
 /** The chart and the three lines of text above it. */
-const CONTENT_HEIGHT = CHART_HEIGHT + 96;
+const CONTENT_HEIGHT = CHART_HEIGHT + 100;
+/** Below this window width, the full range labels do not fit on one line. */
+const NARROW_WIDTH = 360;
 
 /** `newestEntries` is not empty. */
 export function TrendCard({ newestEntries }: { newestEntries: LocalWeight[] }) {
   const { t } = useTranslation();
   const today = useToday();
   const unit = useUnits().weightUnit;
+  const labelSet = useWindowDimensions().width < NARROW_WIDTH ? 'shortRanges' : 'ranges';
   const [selectedRange, setSelectedRange] = useState<ChartRange | null>(null);
   const range = selectedRange ?? getDefaultRange(newestEntries, today);
   const { data: entries, isError } = useWeights(getQueryRange(range, today));
@@ -41,9 +44,12 @@ export function TrendCard({ newestEntries }: { newestEntries: LocalWeight[] }) {
       <View style={styles.content}>
         {model && <TrendContent key={range} model={model} />}
         {model === null && (
-          <Text color="textSecondary" align="center">
-            {t('weight.chart.emptyRange')}
-          </Text>
+          <View style={styles.empty}>
+            <IconTile icon="analytics" tone="neutral" size={56} />
+            <Text color="textSecondary" align="center">
+              {t('weight.chart.emptyRange')}
+            </Text>
+          </View>
         )}
         {model === undefined &&
           (isError ? (
@@ -52,12 +58,17 @@ export function TrendCard({ newestEntries }: { newestEntries: LocalWeight[] }) {
             <Skeleton height={CONTENT_HEIGHT} />
           ))}
       </View>
-      <ChipGroup
-        label={t('weight.chart.rangeLabel')}
-        options={CHART_RANGES.map((value) => ({ value, label: t(`weight.chart.ranges.${value}`) }))}
-        value={range}
-        onChange={setSelectedRange}
-      />
+      <View style={styles.ranges}>
+        <ChipGroup
+          label={t('weight.chart.rangeLabel')}
+          options={CHART_RANGES.map((value) => ({
+            value,
+            label: t(`weight.chart.${labelSet}.${value}`),
+          }))}
+          value={range}
+          onChange={setSelectedRange}
+        />
+      </View>
     </Card>
   );
 }
@@ -106,6 +117,8 @@ function TrendContent({ model }: { model: ChartModel }) {
 
 const styles = StyleSheet.create({
   card: { gap: spacing.sm },
-  content: { minHeight: CONTENT_HEIGHT, justifyContent: 'center', gap: spacing.sm },
+  content: { minHeight: CONTENT_HEIGHT, justifyContent: 'center', gap: spacing.md },
+  ranges: { marginRight: -spacing.md },
+  empty: { alignItems: 'center', gap: spacing.md },
   unit: { letterSpacing: 0 },
 });

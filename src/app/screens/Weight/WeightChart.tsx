@@ -15,6 +15,9 @@ const AXIS_LABEL_WIDTH = 30;
 /** Horizontal space for the dots at the ends of the time axis. */
 const PLOT_INSET = 6;
 const DENSE_DOT_COUNT = 40;
+/** Appended to a hexadecimal color. */
+const DOT_ALPHA = 'A6';
+const DATE_LABEL_ALIGNMENTS = [undefined, 'center', 'right'] as const;
 
 interface WeightChartProps {
   model: ChartModel;
@@ -24,7 +27,6 @@ interface WeightChartProps {
 export const WeightChart = memo(function WeightChart({ model, today }: WeightChartProps) {
   const [width, setWidth] = useState(0);
   const { startOffset, endOffset } = model;
-  // An odd number of days has no date at the middle of the axis; half a day is the error.
   const labelOffsets = [startOffset, Math.round((startOffset + endOffset) / 2), endOffset];
   return (
     <View onLayout={(event) => setWidth(event.nativeEvent.layout.width)}>
@@ -32,8 +34,14 @@ export const WeightChart = memo(function WeightChart({ model, today }: WeightCha
         {width > 0 && <Plot model={model} width={width - AXIS_LABEL_WIDTH} />}
       </View>
       <View style={styles.dateLabels}>
-        {labelOffsets.map((dayOffset) => (
-          <Text key={dayOffset} variant="footnote" maxFontSizeMultiplier={1} style={styles.label}>
+        {labelOffsets.map((dayOffset, index) => (
+          <Text
+            key={dayOffset}
+            variant="footnote"
+            align={DATE_LABEL_ALIGNMENTS[index]}
+            maxFontSizeMultiplier={1}
+            style={[styles.label, styles.dateLabel]}
+          >
             {formatShortDate(shiftLocalDate(today, dayOffset), today)}
           </Text>
         ))}
@@ -55,7 +63,8 @@ function Plot({ model, width }: { model: ChartModel; width: number }) {
     hideDataPoint: index === 0,
   }));
   const trendData = (hasTrend ? trend : [first]).map((point) => ({ value: point.weight }));
-  const denseDotRadius = dots.length > DENSE_DOT_COUNT ? 1.5 : 3;
+  const isDense = dots.length > DENSE_DOT_COUNT;
+  const dotRadius = isDense ? 1.5 : 3;
 
   return (
     <LineChart
@@ -67,6 +76,7 @@ function Plot({ model, width }: { model: ChartModel; width: number }) {
       disableScroll
       data={trendData}
       color1={colors.primary}
+      zIndex1={isDense ? 2 : 0}
       thickness1={3}
       strokeLinecap1="round"
       hideDataPoints1
@@ -76,9 +86,10 @@ function Plot({ model, width }: { model: ChartModel; width: number }) {
       startOpacity1={0.28}
       endOpacity1={0}
       data2={dotData}
+      zIndex2={1}
       color2="transparent"
-      dataPointsColor2={hasTrend ? colors.textSecondary : colors.primary}
-      dataPointsRadius2={hasTrend ? denseDotRadius : 5}
+      dataPointsColor2={hasTrend ? colors.textSecondary + DOT_ALPHA : colors.primary}
+      dataPointsRadius2={hasTrend ? dotRadius : 5}
       yAxisOffset={weightAxis.min}
       maxValue={weightAxis.step * weightAxis.sectionCount}
       stepValue={weightAxis.step}
@@ -91,6 +102,8 @@ function Plot({ model, width }: { model: ChartModel; width: number }) {
       allowFontScaling={false}
       yAxisThickness={0}
       xAxisColor={colors.divider}
+      xAxisLength={width}
+      rulesLength={width}
       rulesType="solid"
       rulesColor={colors.divider}
     />
@@ -101,8 +114,8 @@ const styles = StyleSheet.create({
   plot: { height: PLOT_HEIGHT + 24, pointerEvents: 'none' },
   dateLabels: {
     flexDirection: 'row',
-    justifyContent: 'space-between',
     marginLeft: AXIS_LABEL_WIDTH,
   },
+  dateLabel: { flex: 1 },
   label: { fontSize: 11 },
 });

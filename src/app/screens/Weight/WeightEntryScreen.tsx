@@ -145,5 +145,5 @@ export function WeightEntryScreen({ navigation, route }: ScreenProps<'WeightEntr
 
 const styles = StyleSheet.create({
   weightInput: { fontFamily: typography.number.fontFamily, fontSize: 36, minHeight: 52 },
-  noteInput: { minHeight: 72 },
+  noteInput: { ...typography.body, minHeight: 5 * typography.body.lineHeight },
 });

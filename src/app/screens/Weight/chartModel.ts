@@ -107,7 +107,7 @@ function buildWeightAxis(weights: number[]): WeightAxis {
   const minWeight = weights.reduce((first, second) => Math.min(first, second));
   const maxWeight = weights.reduce((first, second) => Math.max(first, second));
   for (const step of WEIGHT_STEPS) {
-    const minIndex = Math.floor(minWeight / step - AXIS_MARGIN);
+    const minIndex = Math.max(Math.floor(minWeight / step - AXIS_MARGIN), 0);
     const maxIndex = Math.ceil(maxWeight / step + AXIS_MARGIN);
     const sectionCount = Math.max(maxIndex - minIndex, MIN_SECTION_COUNT);
     if (sectionCount <= MAX_SECTION_COUNT) return { min: minIndex * step, step, sectionCount };

@@ -1,0 +1,237 @@
+import { randomUUID } from 'node:crypto';
+import type { Locator, Page } from '@playwright/test';
+import { callApi, createAccount, type Account } from './support/accounts';
+import { expect, test } from './support/fixtures';
+import {
+  chooseMenuAction,
+  fillFields,
+  getButton,
+  getDayKcal,
+  getFoodRow,
+  getMealRow,
+  logManualMeal,
+  openMeal,
+} from './support/meals';
+import { fetchAccountData, getDateDaysAgo, openTab } from './support/weights';
+
+function createMeal(account: Account, localDate: string, name: string, kcal = 500) {
+  const nutrients = { kcal, proteinG: 20, carbsG: 50, fatG: 20, fiberG: 5 };
+  const foods = [{ id: randomUUID(), name, amount: 1, unit: 'serving', nutrients }];
+  return callApi(account, 'POST', '/meals', {
+    id: randomUUID(),
+    source: 'manual',
+    localDate,
+    slot: 'lunch',
+    name,
+    foods,
+  });
+}
+
+function getDayHeading(page: Page, name: string): Locator {
+  return page.getByRole('heading', { name, exact: true });
+}
+
+async function openYesterday(page: Page): Promise<void> {
+  await openTab(page, 'Diary');
+  await getButton(page, 'Previous day').click();
+  await expect(getDayHeading(page, 'Yesterday')).toBeVisible();
+}
+
+async function swipe(page: Page, target: Locator, direction: 'left' | 'right'): Promise<void> {
+  await target.hover();
+  const { y = 0, height = 0 } = (await target.boundingBox()) ?? {};
+  const [startX, endX] = direction === 'right' ? [100, 300] : [300, 100];
+  await page.mouse.move(startX, y + height / 2);
+  await page.mouse.down();
+  await page.mouse.move(endX, y + height / 2, { steps: 10 });
+  await page.mouse.up();
+}
+
+test('a meal added with "+" while the Diary shows yesterday lands on yesterday', async ({
+  page,
+  device,
+}) => {
+  const account = await device.signUp();
+  await openYesterday(page);
+  await expect(page.getByText('No meals on this day')).toBeVisible();
+  await logManualMeal(page, 'Soup', { Calories: '300' });
+
+  await expect(getDayHeading(page, 'Yesterday')).toBeVisible();
+  await expect(getMealRow(page, 'Soup')).toBeVisible();
+  await expect
+    .poll(async () => (await fetchAccountData(account)).meals)
+    .toMatchObject([{ localDate: getDateDaysAgo(1) }]);
+});
+
+test('"+" on another tab adds to today, and the Diary keeps its day', async ({ page, device }) => {
+  const account = await device.signUp();
+  await openYesterday(page);
+  await openTab(page, 'Today');
+  await logManualMeal(page, 'Soup', { Calories: '300' });
+  await expect
+    .poll(async () => (await fetchAccountData(account)).meals)
+    .toMatchObject([{ localDate: getDateDaysAgo(0) }]);
+
+  await openTab(page, 'Diary');
+  await expect(getDayHeading(page, 'Yesterday')).toBeVisible();
+});
+
+test('a past day’s total equals its rows after a meal is edited, then deleted', async ({
+  page,
+  device,
+}) => {
+  const account = await device.signUp();
+  await createMeal(account, getDateDaysAgo(1), 'Soup', 300);
+  await createMeal(account, getDateDaysAgo(1), 'Pie', 450);
+  await openYesterday(page);
+  await expect(getDayKcal(page)).toHaveText('750');
+
+  await openMeal(page, 'Soup');
+  await getFoodRow(page, 'Soup').click();
+  await fillFields(page, { Amount: '2' });
+  await getButton(page, 'Save').click();
+  await expect(getFoodRow(page, 'Soup')).toContainText('600');
+  await getButton(page, 'Back').click();
+  await expect(getMealRow(page)).toHaveText([/600\s*kcal/, /450\s*kcal/]);
+  await expect(getDayKcal(page)).toHaveText('1,050');
+
+  await openMeal(page, 'Soup');
+  await chooseMenuAction(page, 'Delete meal');
+  await expect(getMealRow(page)).toHaveText([/450\s*kcal/]);
+  await expect(getDayKcal(page)).toHaveText('450');
+});
+
+test('yesterday still shows 1,820 kcal after the guide changed to 1,540 today', async ({
+  page,
+  device,
+}) => {
+  const account = await createAccount({ historyDayCount: 2 });
+  await callApi(account, 'PUT', '/guide', {
+    enabled: true,
+    birthDate: account.profile.birthDate,
+    sex: 'female',
+    heightCm: 165,
+    weightKg: 60,
+    activity: 1.375,
+    goalKgPerWeek: -0.25,
+  });
+  await device.signIn(account);
+  await expect(page.getByText('of your 1,540 kcal guide')).toBeVisible();
+
+  await openYesterday(page);
+  await expect(page.getByText('of your 1,820 kcal guide')).toBeVisible();
+});
+
+test('tapping Previous day ten times quickly shows only the last day’s rows', async ({
+  page,
+  device,
+}) => {
+  const account = await createAccount();
+  for (let daysAgo = 0; daysAgo <= 11; daysAgo++) {
+    await createMeal(account, getDateDaysAgo(daysAgo), `Lunch ${daysAgo} days ago`);
+  }
+  await device.signIn(account);
+  await openTab(page, 'Diary');
+  await getButton(page, 'Previous day').click({ clickCount: 10 });
+
+  await expect(getMealRow(page)).toHaveText([/Lunch 10 days ago/]);
+  await expect(getDayKcal(page)).toHaveText('500');
+});
+
+test('swiping a meal row changes the day without opening the meal, and stops at today', async ({
+  page,
+  device,
+}) => {
+  await device.signUp({ historyDayCount: 2 });
+  await openTab(page, 'Diary');
+  await swipe(page, getMealRow(page).first(), 'right');
+  await expect(getDayHeading(page, 'Yesterday')).toBeVisible();
+
+  await swipe(page, getMealRow(page).first(), 'left');
+  await swipe(page, getMealRow(page).first(), 'left');
+  await expect(getDayHeading(page, 'Today')).toBeVisible();
+  await expect(getButton(page, 'Next day')).toBeDisabled();
+});
+
+test.describe('on Wednesday, 2027-03-31 in Europe/Berlin', () => {
+  test.use({ timezoneId: 'Europe/Berlin' });
+
+  test.beforeEach(async ({ page, device }) => {
+    await page.clock.setSystemTime('2027-03-31T12:00:00+02:00');
+    await device.signUp();
+    await openTab(page, 'Diary');
+  });
+
+  test('stepping across the start of daylight saving time skips and repeats no day', async ({
+    page,
+  }) => {
+    for (const heading of ['Yesterday', 'Monday, Mar 29', 'Sunday, Mar 28', 'Saturday, Mar 27']) {
+      await getButton(page, 'Previous day').click();
+      await expect(getDayHeading(page, heading)).toBeVisible();
+    }
+    for (const heading of ['Sunday, Mar 28', 'Monday, Mar 29']) {
+      await getButton(page, 'Next day').click();
+      await expect(getDayHeading(page, heading)).toBeVisible();
+    }
+  });
+
+  test('the week strip offers no future day, and a swipe goes back a week', async ({ page }) => {
+    await expect(page.getByRole('radio', { name: 'Thursday, April 1' })).toBeDisabled();
+    await swipe(page, page.getByRole('radiogroup', { name: 'Week' }), 'right');
+    await expect(getDayHeading(page, 'Wednesday, Mar 24')).toBeVisible();
+    await page.getByRole('radio', { name: 'Friday, March 26' }).click();
+    await expect(getDayHeading(page, 'Friday, Mar 26')).toBeVisible();
+  });
+
+  test('the calendar opens a day, and "Go to today" returns', async ({ page }) => {
+    await getButton(page, 'Choose a date').click();
+    await page.getByTestId('react-native-paper-dates-day-2027-2-9').click();
+    await getButton(page, 'Done').click();
+    await expect(getDayHeading(page, 'Tuesday, Mar 9')).toBeVisible();
+    await getButton(page, 'Go to today').click();
+    await expect(getDayHeading(page, 'Today')).toBeVisible();
+  });
+});
+
+for (const [timezoneId, time] of [
+  ['Europe/Berlin', '2027-04-20T00:30:00+02:00'],
+  ['Pacific/Auckland', '2027-04-20T08:00:00+12:00'],
+] as const) {
+  test.describe(`in ${timezoneId}, a day ahead of UTC`, () => {
+    test.use({ timezoneId });
+
+    test('a meal has the local date on Today and in the Diary', async ({ page, device }) => {
+      await page.clock.setSystemTime(time);
+      const account = await device.signUp();
+      await logManualMeal(page, 'Soup', { Calories: '300' });
+      await expect
+        .poll(async () => (await fetchAccountData(account)).meals)
+        .toMatchObject([{ localDate: '2027-04-20' }]);
+      await expect(page.getByText('Tuesday, Apr 20')).toBeVisible();
+      await expect(getMealRow(page, 'Soup')).toBeVisible();
+
+      await openTab(page, 'Diary');
+      await expect(page.getByRole('radio', { name: 'Tuesday, April 20' })).toBeChecked();
+      await expect(getMealRow(page, 'Soup')).toBeVisible();
+    });
+  });
+}
+
+test('backgrounded at 23:55 and resumed offline at 00:05, Today is empty', async ({
+  page,
+  device,
+}) => {
+  await page.clock.setSystemTime('2027-04-20T23:55:00Z');
+  await device.signUp();
+  await logManualMeal(page, 'Soup', { Calories: '300' });
+  await expect(getMealRow(page, 'Soup')).toBeVisible();
+
+  await device.setOffline(true);
+  // Timers do not run in the background, so only the clock advances.
+  await page.clock.setSystemTime('2027-04-21T00:05:00Z');
+  await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+
+  await expect(page.getByText('No meals yet today')).toBeVisible();
+  await openYesterday(page);
+  await expect(getMealRow(page, 'Soup')).toBeVisible();
+});
