@@ -109,7 +109,7 @@ test.describe('editing a food', () => {
   test('the whole meal’s portion scales every food in one tap', async ({ page }) => {
     await page.getByRole('radio', { name: '½', exact: true }).click();
 
-    await expect(getFoodRow(page)).toHaveText([/Egg 1 large/, /rice ½ cup/, /Apple ½/]);
+    await expect(getFoodRow(page)).toHaveText([/Egg +1 large/, /rice +½ cup/, /Apple +½/]);
   });
 });
 
@@ -132,7 +132,7 @@ test.describe('adding a food', () => {
     await getField(page, 'Food and amount').fill('30 g almonds');
     await getButton(page, 'Add').click();
 
-    await expect(getFoodRow(page, /Almonds? 30 g/)).toContainText(/1\d\d kcal/);
+    await expect(getFoodRow(page, /Almonds? +30 g/)).toContainText(/1\d\d kcal/);
   });
 
   test('unmatched text is shown, and can be added with typed numbers', async ({ device, page }) => {

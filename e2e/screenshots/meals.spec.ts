@@ -39,6 +39,7 @@ test('Today with the guide off, and long values', async ({ device, page }) => {
   await device.signUp({ age: 15 });
   const name = 'Grandmother’s slow-cooked beef and barley stew with dumplings and buttered greens';
   await logManualMeal(page, name, { Calories: '12,450', Protein: '1200', Carbs: '1040' });
+  await expect(getMealRow(page)).toBeVisible();
   await captureScreen(page, 'today-guide-off');
   await openMeal(page, 'stew');
   await captureScreen(page, 'meal-long');
@@ -47,6 +48,7 @@ test('Today with the guide off, and long values', async ({ device, page }) => {
 test('logging forms', async ({ device, page }) => {
   await device.signUp({ historyDayCount: 14 });
   await getButton(page, 'Add a meal').click();
+  await expect(page.getByRole('button', { name: 'Log again:' }).first()).toBeVisible();
   await captureScreen(page, 'add-meal');
   await getButton(page, 'Close').click();
   await getButton(page, 'Type').click();

@@ -92,7 +92,7 @@ export async function fillFields(page: Page, texts: Record<string, string>): Pro
 
 export async function chooseMenuAction(page: Page, label: string): Promise<void> {
   await getButton(page, 'More options').click();
-  await page.getByRole('button', { name: label }).click();
+  await page.getByRole('dialog').getByRole('button', { name: label }).click();
 }
 
 /** From Capture. `fileName` is in backend/dev/photos. */

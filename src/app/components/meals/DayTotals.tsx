@@ -7,6 +7,7 @@ import type { LocalDate } from '../../../utils/dates';
 import { formatNumber } from '../../../utils/numbers';
 import { sumMeals } from '../../../utils/nutrients';
 import { useHasLargeText } from '../../hooks/useHasLargeText';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { sizes, spacing } from '../../styles/theme';
 import { Card } from '../Card';
 import { HeroCard } from '../HeroCard';
@@ -17,6 +18,7 @@ import { Touchable } from '../Touchable';
 import { NUTRIENT_COLORS } from './NutrientGrid';
 
 const DEFAULT_FIBER_GUIDE_G = 28;
+const NARROW_RING_SIZE = 86;
 const RING_FONT_SCALE = 1.15;
 
 interface DayTotalsProps {
@@ -49,11 +51,18 @@ export function DayTotals({ meals, date }: DayTotalsProps) {
 function CaloriesCard({ totals, guide }: { totals: Nutrients; guide: Guide | null }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isNarrow = useIsNarrow();
   const openGuides = () => navigation.navigate('Guides');
   const kcalGuide = guide?.calorieGuide;
   const kcal = formatNumber(totals.kcal);
   return (
-    <HeroCard role="none" accessible={false} tabIndex={-1} onPress={openGuides} style={styles.hero}>
+    <HeroCard
+      role="none"
+      accessible={false}
+      tabIndex={-1}
+      onPress={openGuides}
+      style={[styles.hero, isNarrow && styles.narrowHero]}
+    >
       <View style={styles.fill}>
         <Touchable aria-label={t('meals.totals.kcalLabel', { value: kcal })} onPress={openGuides}>
           <Text variant="eyebrow" color="onHeroSecondary">
@@ -70,7 +79,7 @@ function CaloriesCard({ totals, guide }: { totals: Nutrients; guide: Guide | nul
           </Text>
         </Touchable>
         <View style={styles.guideRow}>
-          <Text variant="caption" color="onHero" style={styles.shrink}>
+          <Text variant={isNarrow ? 'footnote' : 'caption'} color="onHero" style={styles.shrink}>
             {kcalGuide
               ? t('meals.totals.guide', { value: formatNumber(kcalGuide) })
               : t('meals.totals.noGuide')}
@@ -105,9 +114,13 @@ interface TotalProps {
 
 function ProteinTotal({ grams, guideGrams }: TotalProps) {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrow();
   return (
     <View accessible style={styles.protein}>
-      <ProgressRing progress={guideGrams ? grams / guideGrams : 0}>
+      <ProgressRing
+        progress={guideGrams ? grams / guideGrams : 0}
+        size={isNarrow ? NARROW_RING_SIZE : undefined}
+      >
         <Text variant="heading" color="onHero" maxFontSizeMultiplier={RING_FONT_SCALE}>
           {t('meals.grams', { value: formatNumber(grams) })}
         </Text>
@@ -165,6 +178,7 @@ const styles = StyleSheet.create({
     gap: spacing.lg,
     paddingVertical: spacing.lg,
   },
+  narrowHero: { gap: spacing.xs, paddingHorizontal: spacing.lg },
   guideRow: { flexDirection: 'row', alignItems: 'center', gap: 2, marginTop: -2 },
   infoButton: {
     width: sizes.touchTarget,
@@ -174,7 +188,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  kcalBar: { marginTop: 10 },
+  kcalBar: { marginTop: 10, marginRight: spacing.xs },
   protein: { alignItems: 'center', gap: 2 },
   ringLabel: { marginTop: -3 },
   nutrients: { gap: spacing.lg, paddingVertical: 14 },

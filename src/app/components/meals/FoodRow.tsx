@@ -33,7 +33,7 @@ export function FoodRow({ food, onPress }: FoodRowProps) {
       <View style={styles.content}>
         <View style={styles.titleRow}>
           <Text variant="caption" style={styles.title}>
-            <Text variant="bodyStrong">{food.name}</Text>{' '}
+            <Text variant="bodyStrong">{food.name} </Text>{' '}
             {food.isUsual ? joinLabels(portion, t('meals.food.usual')) : portion}
           </Text>
           {!hasLargeText && kcal}

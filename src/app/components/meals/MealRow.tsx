@@ -9,6 +9,7 @@ import { getMealState, type MealState } from '../../../utils/mealState';
 import { formatNumber } from '../../../utils/numbers';
 import { sumNutrients } from '../../../utils/nutrients';
 import { useHasLargeText } from '../../hooks/useHasLargeText';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { spacing, useTheme } from '../../styles/theme';
 import { Badge } from '../Badge';
 import { Card } from '../Card';
@@ -18,10 +19,13 @@ import { KcalText } from './KcalText';
 import { formatSlotAndTime, getMealTitle } from './labels';
 import { MealThumbnail } from './MealThumbnail';
 
+const NARROW_THUMBNAIL_SIZE = 44;
+
 export function MealRow({ meal }: { meal: LocalMeal }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const hasLargeText = useHasLargeText();
+  const isNarrow = useIsNarrow();
   const state = getMealState(meal, useIsOffline());
   const { title, subtitle } = getLabels(meal, state);
   const totals = meal.status === 'ready' && <MealTotals meal={meal} isStacked={hasLargeText} />;
@@ -30,11 +34,11 @@ export function MealRow({ meal }: { meal: LocalMeal }) {
       <Card
         testID="meal-row"
         onPress={() => navigation.navigate('MealDetail', { mealId: meal.id })}
-        style={styles.row}
+        style={[styles.row, isNarrow && styles.narrowRow]}
       >
-        <MealThumbnail meal={meal} />
+        <MealThumbnail meal={meal} size={isNarrow ? NARROW_THUMBNAIL_SIZE : undefined} />
         <View style={styles.labels}>
-          <Text variant="bodyStrong" numberOfLines={2}>
+          <Text variant="bodyStrong" numberOfLines={isNarrow || hasLargeText ? 3 : 2}>
             {title}
           </Text>
           <Text variant="caption">{subtitle}</Text>
@@ -106,6 +110,7 @@ const styles = StyleSheet.create({
     padding: 10,
     paddingRight: 14,
   },
+  narrowRow: { gap: spacing.sm, paddingRight: spacing.md },
   labels: { flex: 1, gap: 1 },
   totals: { alignItems: 'flex-end' },
 });

@@ -6,6 +6,7 @@ import type { IconName } from '../Icon';
 import { IconTile } from '../IconTile';
 
 const ICON_PATTERNS: [IconName, RegExp][] = [
+  ['restaurant', /\b(chicken|beef|steak|pork|lamb|turkey|rice|pasta|noodles|curry|soup)\b/i],
   ['cafe', /\b(coffee|latte|cappuccino|espresso|americano|mocha|tea|chai|flat white)\b/i],
   ['egg', /\b(eggs?|omelett?e|frittata)\b/i],
   ['pizza', /\bpizzas?\b/i],

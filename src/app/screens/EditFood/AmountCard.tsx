@@ -1,9 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 import type { Food } from '../../../api/types';
+import { i18n } from '../../../i18n';
 import { formatNumber } from '../../../utils/numbers';
 import { formatUnit, isMetricUnit } from '../../../utils/portions';
 import { Card, ChipGroup, FieldMessage, IconButton, Text } from '../../components';
+import { joinLabels } from '../../components/meals/labels';
 import { playSelectionHaptic } from '../../haptics';
 import { createStyles, spacing, typography, useTheme } from '../../styles/theme';
 import {
@@ -29,10 +31,8 @@ export function AmountCard({ food, draft, resolvedDraft, amountError, onChange }
   const { t } = useTranslation();
   const { colors, isDark } = useTheme();
   const styles = useStyles();
-  const { amount, grams } = resolvedDraft.preview;
   const unit = draft.unit ?? food.unit;
   const units = [...new Set([food.unit, ...food.units.map((option) => option.unit)])];
-  const hasWeight = grams !== null && unit !== 'g' && !resolvedDraft.amountError;
 
   function step(direction: 1 | -1): void {
     playSelectionHaptic();
@@ -63,14 +63,6 @@ export function AmountCard({ food, draft, resolvedDraft, amountError, onChange }
             onChangeText={(text) => onChange(typeAmount(draft, text))}
             style={styles.input}
           />
-          <Text variant="caption" align="center" aria-live="polite">
-            {hasWeight
-              ? t('meals.editFood.weight', {
-                  unit: formatUnit(unit, amount),
-                  grams: formatNumber(grams),
-                })
-              : formatUnit(unit, amount)}
-          </Text>
         </View>
         <IconButton
           variant="neutral"
@@ -79,6 +71,9 @@ export function AmountCard({ food, draft, resolvedDraft, amountError, onChange }
           onPress={() => step(1)}
         />
       </View>
+      <Text variant="caption" align="center" aria-live="polite" style={styles.caption}>
+        {describePortion(unit, resolvedDraft)}
+      </Text>
       <FieldMessage error={amountError} />
       {units.length > 1 && (
         <ChipGroup
@@ -92,10 +87,23 @@ export function AmountCard({ food, draft, resolvedDraft, amountError, onChange }
   );
 }
 
+/** Includes the calories, since the keyboard covers the numbers below while an amount is typed. */
+function describePortion(unit: string, resolvedDraft: ResolvedDraft): string {
+  const { amount, grams, kcal, status } = resolvedDraft.preview;
+  if (resolvedDraft.amountError) return unit;
+  const labels = [formatUnit(unit, amount)];
+  if (grams !== null && unit !== 'g') {
+    labels.push(i18n.t('meals.editFood.weight', { grams: formatNumber(grams) }));
+  }
+  if (status === 'ready') labels.push(i18n.t('meals.kcal', { value: formatNumber(kcal) }));
+  return labels.reduce(joinLabels);
+}
+
 const useStyles = createStyles(({ colors }) => ({
   card: { gap: spacing.sm },
   stepper: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   amount: { flex: 1 },
+  caption: { marginTop: -spacing.sm },
   input: {
     fontFamily: typography.number.fontFamily,
     fontSize: typography.number.fontSize,

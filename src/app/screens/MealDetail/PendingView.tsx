@@ -1,30 +1,28 @@
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { Card, Icon, Skeleton, Text } from '../../components';
-import { spacing, useTheme } from '../../styles/theme';
+import { ActivityIndicator } from 'react-native';
+import { IconTile, Skeleton } from '../../components';
+import { sizes, useTheme } from '../../styles/theme';
+import { StatusCard } from './StatusCard';
+
+const FOOD_LIST_HEIGHT = 120;
 
 export function PendingView({ state }: { state: 'estimating' | 'waiting' }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   return (
     <>
-      <Card role="status" aria-live="polite" style={styles.card}>
-        {state === 'waiting' ? (
-          <Icon name="cloud-offline-outline" size={32} color="textSecondary" />
-        ) : (
-          <ActivityIndicator aria-hidden size="large" color={colors.primary} />
-        )}
-        <View style={styles.labels}>
-          <Text variant="heading">{t(`meals.states.${state}`)}</Text>
-          <Text variant="caption">{t(`meals.detail.${state}Message`)}</Text>
-        </View>
-      </Card>
-      {state === 'estimating' && <Skeleton height={120} />}
+      <StatusCard
+        icon={
+          state === 'waiting' ? (
+            <IconTile icon="cloud-offline-outline" tone="neutral" size={sizes.touchTarget} />
+          ) : (
+            <ActivityIndicator aria-hidden size="large" color={colors.primary} />
+          )
+        }
+        title={t(`meals.states.${state}`)}
+        message={t(`meals.detail.${state}Message`)}
+      />
+      {state === 'estimating' && <Skeleton height={FOOD_LIST_HEIGHT} />}
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg, padding: spacing.screen },
-  labels: { flex: 1, gap: 2 },
-});

@@ -4,10 +4,12 @@ import { limits } from '../../../api/generated/limits';
 import { retryMeal } from '../../../store/mealActions';
 import type { LocalMeal } from '../../../store/mealQueries';
 import { discardRejectedChange, retryRejectedChange } from '../../../store/syncStore';
-import { Button, EmptyState } from '../../components';
+import { Button, IconTile } from '../../components';
 import { saveChange } from '../../components/meals/saving';
+import { sizes } from '../../styles/theme';
 import { DescribeField } from './DescribeField';
 import { identifyProblem, PROBLEM_ICONS } from './problems';
+import { StatusCard } from './StatusCard';
 import { useEstimateRequest } from './useEstimateRequest';
 
 /** Explains a failed estimate or a rejected change, and offers the next steps. */
@@ -35,29 +37,33 @@ export function ProblemView({ meal }: { meal: LocalMeal }) {
 
   return (
     <>
-      <EmptyState
-        icon={PROBLEM_ICONS[problem]}
+      <StatusCard
+        icon={<IconTile icon={PROBLEM_ICONS[problem]} size={sizes.touchTarget} />}
         title={t(`meals.problems.${problem}.title`)}
         message={t(`meals.problems.${problem}.message`, { max: limits.ManualEntry.foods.maxItems })}
-      >
-        {problem === 'subscriptionRequired' && (
-          <Button label={t('meals.problems.subscribe')} onPress={openPaywall} />
-        )}
-        {isTemporary && <Button label={t('meals.problems.retry')} onPress={retry} />}
-        {hasFoods ? (
-          <Button
-            variant="tonal"
-            label={t('meals.problems.discard')}
-            onPress={() => saveChange(discardRejectedChange(meal.id))}
-          />
-        ) : (
-          <Button variant="tonal" label={t('meals.enterManually')} onPress={openManualEntry} />
-        )}
-        {!isTemporary && !isRejected && (
-          <Button variant="link" label={t('meals.problems.retry')} onPress={retry} />
-        )}
-      </EmptyState>
+      />
+      {problem === 'subscriptionRequired' && (
+        <Button label={t('meals.problems.subscribe')} onPress={openPaywall} />
+      )}
+      {isTemporary && <Button label={t('meals.problems.retry')} onPress={retry} />}
       {!isRejected && <DescribeField meal={meal} />}
+      {hasFoods ? (
+        <Button
+          variant="tonal"
+          label={t('meals.problems.discard')}
+          onPress={() => saveChange(discardRejectedChange(meal.id))}
+        />
+      ) : (
+        <Button
+          variant="tonal"
+          icon="calculator"
+          label={t('meals.enterManually')}
+          onPress={openManualEntry}
+        />
+      )}
+      {!isTemporary && !isRejected && (
+        <Button variant="link" label={t('meals.problems.retry')} onPress={retry} />
+      )}
     </>
   );
 }

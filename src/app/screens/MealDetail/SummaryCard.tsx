@@ -10,10 +10,13 @@ import { joinLabels } from '../../components/meals/labels';
 import { spacing } from '../../styles/theme';
 import { chooseConfidenceNote } from './confidence';
 
+const MAX_HEADLINE_LENGTH = 40;
+
 export function SummaryCard({ meal }: { meal: Meal }) {
   const { t } = useTranslation();
   const today = useToday();
   const totals = sumNutrients(meal.foods);
+  const title = getMealTitle(meal);
   const slotAndTime = formatSlotAndTime(meal);
   return (
     <Card testID="meal-summary" style={styles.card}>
@@ -26,8 +29,8 @@ export function SummaryCard({ meal }: { meal: Meal }) {
           </Text>
           {meal.needsReview && <Badge label={t('meals.needsReview')} />}
         </View>
-        <Text role="heading" variant="headline" numberOfLines={4}>
-          {getMealTitle(meal)}
+        <Text role="heading" variant={title.length > MAX_HEADLINE_LENGTH ? 'heading' : 'headline'}>
+          {title}
         </Text>
         <View style={styles.kcalRow}>
           <Text testID="meal-kcal" variant="number">
