@@ -1,23 +1,42 @@
-import { format } from 'date-fns';
+import { parseNumber } from './numbers';
 
-export interface WallClockTime {
-  hours: number;
-  minutes: number;
+export type DayPeriod = 'AM' | 'PM';
+
+/** A time as a form holds it. `period` is null on a 24-hour clock. */
+export interface ClockFields {
+  hour: string;
+  minute: string;
+  period: DayPeriod | null;
 }
 
 /** Parses the API's 24-hour `HH:MM`. */
-export function parseWallClockTime(time: string): WallClockTime {
+export function parseWallClockTime(time: string): { hours: number; minutes: number } {
   return { hours: Number(time.slice(0, 2)), minutes: Number(time.slice(3, 5)) };
 }
 
-/** Formats as the API's `HH:MM`. The time picker can report midnight as hour 24. */
-export function serializeWallClockTime({ hours, minutes }: WallClockTime): string {
-  return [hours % 24, minutes].map((part) => String(part).padStart(2, '0')).join(':');
+export function convertToClockFields(time: string, uses24HourClock: boolean): ClockFields {
+  const { hours } = parseWallClockTime(time);
+  const minute = time.slice(3, 5);
+  if (uses24HourClock) return { hour: String(hours), minute, period: null };
+  return { hour: String(hours % 12 || 12), minute, period: hours < 12 ? 'AM' : 'PM' };
+}
+
+function parseInteger(text: string, min: number, max: number): number | null {
+  const value = parseNumber(text);
+  return value !== null && Number.isInteger(value) && value >= min && value <= max ? value : null;
+}
+
+/** Returns `HH:MM`, or null if the fields hold no valid time. An empty minute is 0. */
+export function parseClockFields({ hour, minute, period }: ClockFields): string | null {
+  const typedHours = period ? parseInteger(hour, 1, 12) : parseInteger(hour, 0, 23);
+  const minutes = parseInteger(minute.trim() || '0', 0, 59);
+  if (typedHours === null || minutes === null) return null;
+  const hours = period ? (typedHours % 12) + (period === 'PM' ? 12 : 0) : typedHours;
+  return [hours, minutes].map((part) => String(part).padStart(2, '0')).join(':');
 }
 
 /** Formats `HH:MM` for display: "20:00" or "8:00 PM". */
 export function formatWallClockTime(time: string, uses24HourClock: boolean): string {
-  const { hours, minutes } = parseWallClockTime(time);
-  // A fixed date, because today might skip this time for daylight saving.
-  return format(new Date(2001, 0, 1, hours, minutes), uses24HourClock ? 'H:mm' : 'h:mm a');
+  const { hour, minute, period } = convertToClockFields(time, uses24HourClock);
+  return period ? `${hour}:${minute} ${period}` : `${hour}:${minute}`;
 }

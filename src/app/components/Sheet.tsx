@@ -97,6 +97,8 @@ const useStyles = createStyles(({ colors }) => ({
   container: { maxHeight: '96%' },
   sheet: {
     flexShrink: 1,
+    borderTopWidth: 1,
+    borderColor: colors.divider,
     borderTopLeftRadius: radii.hero,
     borderTopRightRadius: radii.hero,
     backgroundColor: colors.background,

@@ -1,10 +1,10 @@
 import { useEffect } from 'react';
-import { AppState } from 'react-native';
 import { getServices } from '../../services/registry';
 import { useAccountStore } from '../../store/accountStore';
 import { setThemePreference } from '../../store/preferencesStore';
 import { refreshReminderPermission, useRemindersStore } from '../../store/remindersStore';
 import { useSessionStore } from '../../store/sessionStore';
+import { useForegroundEffect } from './useForegroundEffect';
 
 /** Applies the account's theme and reminders to the device, and deletes its exports on sign-out. */
 export function useAccountEffects(): void {
@@ -17,13 +17,7 @@ export function useAccountEffects(): void {
     if (theme) setThemePreference(theme);
   }, [theme]);
 
-  useEffect(() => {
-    void refreshReminderPermission();
-    const subscription = AppState.addEventListener('change', (state) => {
-      if (state === 'active') void refreshReminderPermission();
-    });
-    return () => subscription.remove();
-  }, []);
+  useForegroundEffect(refreshReminderPermission);
 
   // `timeZone` is a dependency because Android fixes the next alarm's instant when it is scheduled.
   useEffect(() => {

@@ -1,4 +1,10 @@
-import { type ImageStyle, type TextStyle, useColorScheme, type ViewStyle } from 'react-native';
+import {
+  type ImageStyle,
+  StyleSheet,
+  type TextStyle,
+  useColorScheme,
+  type ViewStyle,
+} from 'react-native';
 import { usePreferencesStore } from '../../store/preferencesStore';
 
 const sharedColors = {
@@ -137,8 +143,8 @@ export function useTheme(): Theme {
 export function createStyles<Styles extends Record<string, ViewStyle | TextStyle | ImageStyle>>(
   buildStyles: (theme: Theme) => Styles,
 ): () => Styles {
-  const lightStyles = buildStyles(lightTheme);
-  const darkStyles = buildStyles(darkTheme);
+  const lightStyles = StyleSheet.create(buildStyles(lightTheme));
+  const darkStyles = StyleSheet.create(buildStyles(darkTheme));
   return function useStyles() {
     return useTheme().isDark ? darkStyles : lightStyles;
   };

@@ -84,7 +84,7 @@ export function GuideMathCard({ calculation }: { calculation: Calculation | null
     <Card style={styles.mathCard}>
       <View style={styles.mathHeader}>
         <Text role="heading" variant="bodyStrong" style={styles.fill}>
-          {t('guide.math.title')}
+          {t(calculation ? 'guide.math.title' : 'guide.math.titleWithoutSteps')}
         </Text>
         <Button
           variant="link"

@@ -2,7 +2,6 @@ import { openSettings } from 'expo-linking';
 import { useCalendars } from 'expo-localization';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TimePickerModal } from 'react-native-paper-dates';
 import { useProfile } from '../../../store/accountStore';
 import {
   type Reminder,
@@ -10,14 +9,10 @@ import {
   saveReminder,
   useRemindersStore,
 } from '../../../store/remindersStore';
-import {
-  formatWallClockTime,
-  parseWallClockTime,
-  serializeWallClockTime,
-} from '../../../utils/wallClock';
-import { Chip, ListGroup, ListRow, Notice, SectionHeader, Toggle } from '../../components';
-import { PICKER_LOCALE } from '../../components/DatePicker';
+import { formatWallClockTime } from '../../../utils/wallClock';
+import { Chip, ListGroup, ListRow, Notice, SectionHeader, Sheet, Toggle } from '../../components';
 import { showSaveFailure } from '../../errorMessages';
+import { TimeForm } from './TimeForm';
 
 function PermissionHint() {
   const { t } = useTranslation();
@@ -75,24 +70,22 @@ export function RemindersSection() {
       <ListGroup>{reminders.map(renderRow)}</ListGroup>
       {reminders.some(({ enabled }) => enabled) && <PermissionHint />}
       {editedReminder && (
-        <TimePickerModal
-          visible
-          {...parseWallClockTime(editedReminder.time)}
-          locale={PICKER_LOCALE}
-          use24HourClock={uses24HourClock}
-          label={t('settings.reminders.pickerLabel')}
-          cancelLabel={t('common.actions.cancel')}
-          confirmLabel={t('common.actions.done')}
+        <Sheet
+          isVisible
           onDismiss={() => setEditedReminder(null)}
-          onConfirm={(time) => {
-            setEditedReminder(null);
-            saveReminder({
-              ...editedReminder,
-              enabled: true,
-              time: serializeWallClockTime(time),
-            }).catch(showSaveFailure);
-          }}
-        />
+          title={t('settings.reminders.switchLabel', {
+            slot: t(`common.slots.${editedReminder.slot}`),
+          })}
+        >
+          <TimeForm
+            initialTime={editedReminder.time}
+            uses24HourClock={uses24HourClock}
+            onSubmit={(time) => {
+              setEditedReminder(null);
+              saveReminder({ ...editedReminder, enabled: true, time }).catch(showSaveFailure);
+            }}
+          />
+        </Sheet>
       )}
     </>
   );

@@ -88,5 +88,5 @@ export function CodeScreen({ route: { params } }: ScreenProps<'Code'>) {
 }
 
 const styles = StyleSheet.create({
-  introduction: { gap: spacing.sm, marginBottom: spacing.md },
+  introduction: { gap: spacing.sm, marginVertical: spacing.md },
 });

@@ -6,8 +6,8 @@ import { Card, HeroBanner, IconTile, Text } from '../../components';
 import { spacing } from '../../styles/theme';
 import { BreakfastIllustration } from './BreakfastIllustration';
 
-/** Below this window height the examples would push the sign-in form off the screen. */
-const MIN_HEIGHT_FOR_EXAMPLES = 740;
+/** Below these window heights an example would push the sign-in form off the screen. */
+const MIN_HEIGHTS = { firstExample: 620, secondExample: 760 };
 const THUMBNAIL_SIZE = 56;
 
 interface ExampleMealProps {
@@ -58,7 +58,7 @@ export function WelcomeBanner() {
       >
         {t('auth.welcome.headline')}
       </Text>
-      {height / fontScale >= MIN_HEIGHT_FOR_EXAMPLES && (
+      {height / fontScale >= MIN_HEIGHTS.firstExample && (
         <View aria-hidden style={styles.examples}>
           <ExampleMeal
             name="photoExample"
@@ -67,13 +67,15 @@ export function WelcomeBanner() {
             proteinG={16}
             rotation="-2deg"
           />
-          <ExampleMeal
-            name="textExample"
-            thumbnail={<IconTile icon="cafe" size={THUMBNAIL_SIZE} />}
-            kcal={210}
-            proteinG={13}
-            rotation="1.5deg"
-          />
+          {height / fontScale >= MIN_HEIGHTS.secondExample && (
+            <ExampleMeal
+              name="textExample"
+              thumbnail={<IconTile icon="cafe" size={THUMBNAIL_SIZE} />}
+              kcal={210}
+              proteinG={13}
+              rotation="1.5deg"
+            />
+          )}
         </View>
       )}
     </HeroBanner>
