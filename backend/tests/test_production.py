@@ -1,8 +1,16 @@
+import json
+
+import jwt
 import pytest
 from pydantic import ValidationError
 
 from app.core.settings import ProductionSettings
-from app.production import create_production_app
+from app.integrations.app_store_signature import APPLE_ROOT_FINGERPRINT
+from app.integrations.purchases import Store
+from app.integrations.push import PushPlatform
+from app.production import create_integrations, create_production_app
+from tests.mocks.apple import generate_key, serialize_key
+from tests.mocks.google import ACCOUNT_KEY
 
 ENVIRONMENT = {
     "DATABASE_URL": "postgresql://localhost/unused",
@@ -47,3 +55,63 @@ def test_production_has_no_development_route():
 
     assert "/meals" in paths
     assert [path for path in paths if path.startswith("/dev")] == []
+
+
+@pytest.fixture
+def load_integrations(monkeypatch):
+    def load(**variables):
+        for name, value in variables.items():
+            monkeypatch.setenv(name, str(value))
+        return create_integrations(ProductionSettings())
+
+    return load
+
+
+@pytest.fixture
+def vendor_variables(tmp_path):
+    apple_key_file, google_key_file = tmp_path / "key.p8", tmp_path / "account.json"
+    apple_key_file.write_text(serialize_key(generate_key()))
+    account = {
+        "type": "service_account",
+        "project_id": "project",
+        "client_email": "server@example.com",
+        "private_key": serialize_key(ACCOUNT_KEY),
+        "token_uri": "https://example.com/token",
+    }
+    google_key_file.write_text(json.dumps(account))
+    return {
+        "APP_STORE__ISSUER_ID": "issuer",
+        "APP_STORE__KEY_ID": "1234567890",
+        "APP_STORE__KEY_FILE": apple_key_file,
+        "APNS__TEAM_ID": "TEAM123456",
+        "APNS__KEY_ID": "KEY1234567",
+        "APNS__KEY_FILE": apple_key_file,
+        "GOOGLE_PLAY_KEY_FILE": google_key_file,
+        "FCM_KEY_FILE": google_key_file,
+    }
+
+
+def test_credentials_enable_both_stores_and_push_services(load_integrations, vendor_variables):
+    integrations = load_integrations(**vendor_variables)
+    assert set(integrations.purchase_verifiers) == set(Store)
+    assert set(integrations.push_senders) == set(PushPlatform)
+
+
+def test_app_store_verifier_trusts_apples_root(load_integrations, vendor_variables):
+    verifier = load_integrations(**vendor_variables).purchase_verifiers[Store.APP_STORE]
+    assert verifier.root_fingerprint == APPLE_ROOT_FINGERPRINT
+
+
+def test_no_purchase_is_verifiable_without_credentials(load_integrations):
+    assert load_integrations().purchase_verifiers == {}
+
+
+def test_incomplete_credentials_fail_at_startup(load_integrations):
+    with pytest.raises(ValidationError, match=r"app_store\.key_file"):
+        load_integrations(APP_STORE__ISSUER_ID="issuer", APP_STORE__KEY_ID="KEY1234567")
+
+
+def test_invalid_key_fails_at_startup(load_integrations, vendor_variables):
+    vendor_variables["APNS__KEY_FILE"].write_text("not a key")
+    with pytest.raises(jwt.InvalidKeyError):
+        load_integrations(**vendor_variables)

@@ -3,6 +3,7 @@ import { addMonths } from 'date-fns';
 import { create } from 'zustand';
 import { sendRequest } from '../../src/api/client';
 import type { Billing, Plan, PlanId, StorePurchase } from '../../src/services/billing';
+import { useSessionStore } from '../../src/store/sessionStore';
 
 export type FakeStoreMode = 'succeed' | 'refuse' | 'cancel' | 'defer' | 'unreachable' | 'hang';
 
@@ -61,6 +62,10 @@ export function expireSubscription(): Promise<void> {
 }
 
 export function createFakeBilling(): Billing {
+  // Each sign-in starts with an empty store account, so that every test login can purchase.
+  useSessionStore.subscribe(({ phase }) => {
+    if (phase === 'signedOut') useFakeStore.setState(useFakeStore.getInitialState());
+  });
   return {
     managementUrl: 'https://apps.apple.com/account/subscriptions',
     async getPlans() {

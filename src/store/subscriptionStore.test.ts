@@ -26,7 +26,7 @@ beforeEach(async () => {
     getPlans: jest.fn(),
     purchase: jest.fn().mockResolvedValue({ outcome: 'purchased', purchase: PURCHASE }),
     restore: jest.fn().mockResolvedValue([PURCHASE]),
-    status: jest.fn().mockResolvedValue([PURCHASE]),
+    status: jest.fn().mockResolvedValue([]),
     onStatusChange: jest.fn(),
   };
   device.app.registerServices({ ...device.app.getServices(), billing });
@@ -39,6 +39,13 @@ describe('purchasePlan', () => {
     expect(await device.app.purchasePlan('yearly')).toBe('active');
     expect(billing.purchase).toHaveBeenCalledWith('yearly', api.profile.id);
     expect(api.listWrittenBodies()).toEqual([PURCHASE]);
+  });
+
+  test('does not buy a second plan while the first is unconfirmed', async () => {
+    billing.status.mockResolvedValue([PURCHASE]);
+    api.isReachable = false;
+    expect(await device.app.purchasePlan('monthly')).toBe('unconfirmed');
+    expect(billing.purchase).not.toHaveBeenCalled();
   });
 
   test('reports a store error as refused', async () => {
@@ -80,16 +87,15 @@ describe('restorePurchases', () => {
 });
 
 describe('submitMissedPurchases', () => {
-  test('delivers a purchase that was made while the server was unreachable', async () => {
-    api.isReachable = false;
-    await device.app.purchasePlan('yearly');
-    api.isReachable = true;
+  test('delivers a purchase that the server has not seen', async () => {
+    billing.status.mockResolvedValue([PURCHASE]);
     await device.app.submitMissedPurchases();
     expect(device.app.getProfile().proActive).toBe(true);
   });
 
   test('sends nothing for a subscriber', async () => {
     await device.app.purchasePlan('yearly');
+    billing.status.mockResolvedValue([PURCHASE]);
     await device.app.submitMissedPurchases();
     expect(api.listWrittenRoutes()).toEqual([ROUTE]);
   });

@@ -22,6 +22,9 @@ export function usePlans(): UseQueryResult<Plan[]> {
 }
 
 export async function purchasePlan(planId: PlanId): Promise<BillingOutcome> {
+  // Google Play would bill both plans at once, so an existing purchase replaces a new one.
+  const existingOutcome = await verifyPurchases(await getActivePurchases());
+  if (existingOutcome !== 'inactive') return existingOutcome;
   const result = await getBilling()
     .purchase(planId, getProfile().id)
     .catch(() => ({ outcome: 'refused' }) as const);
@@ -41,14 +44,18 @@ export async function restorePurchases(): Promise<BillingOutcome> {
 export async function submitMissedPurchases(): Promise<void> {
   if (isSubscribed(getProfile())) return;
   const accountId = getProfile().id;
-  const purchases = await getBilling()
-    .status()
-    .catch(() => []);
+  const purchases = await getActivePurchases();
   if (getProfile().id === accountId) await verifyPurchases(purchases);
 }
 
 function getBilling(): Billing {
   return getServices().billing;
+}
+
+function getActivePurchases(): Promise<StorePurchase[]> {
+  return getBilling()
+    .status()
+    .catch(() => []);
 }
 
 async function verifyPurchases(purchases: StorePurchase[]): Promise<VerificationOutcome> {

@@ -23,7 +23,7 @@ export function PaywallBanner({ onClose }: { onClose: () => void }) {
       </Text>
       {BENEFITS.map((benefit) => (
         <View key={benefit} style={styles.benefit}>
-          <Icon name="checkmark-circle" color="heroAccent" size={20} />
+          <Icon name="checkmark-circle" color="highlight" size={20} />
           <Text color="onHero" style={styles.benefitText}>
             {t(`paywall.benefits.${benefit}`)}
           </Text>

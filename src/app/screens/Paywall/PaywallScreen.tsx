@@ -13,6 +13,7 @@ import {
   submitMissedPurchases,
 } from '../../../store/subscriptionStore';
 import { Button, LegalLinks, Screen, showSnackbar, Text } from '../../components';
+import { useReturnToMeals } from '../../components/meals/saving';
 import { showSaveFailure } from '../../errorMessages';
 import { playSaveHaptic } from '../../haptics';
 import type { RootStackParamList, ScreenProps } from '../../navigation/types';
@@ -30,6 +31,7 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>) {
   const { t } = useTranslation();
   const { draft, manualEntryMealId } = route.params ?? {};
   const hasSubscription = isSubscribed(useProfile());
+  const returnToMeals = useReturnToMeals();
   const billingRequest = useMutation({
     mutationFn: (request: PlanId | 'restore') =>
       request === 'restore' ? restorePurchases() : purchasePlan(request),
@@ -42,7 +44,7 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>) {
   async function leaveAsSubscriber(): Promise<void> {
     if (draft) {
       await logDraft(draft);
-      navigation.popTo('Tabs');
+      returnToMeals(draft);
     } else {
       navigation.goBack();
     }
@@ -64,7 +66,7 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>) {
     <Screen banner={<PaywallBanner onClose={navigation.goBack} />}>
       <PlanPicker
         isPurchasing={isPurchasing}
-        disabled={isRestoring || hasSubscription}
+        disabled={isRestoring || hasSubscription || billingRequest.data === 'pending'}
         onSubscribe={billingRequest.mutate}
       >
         <OutcomeNotice outcome={billingRequest.data} onRetryConfirmation={restore} />
