@@ -1,13 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { Circle } from '../src/api/circle';
 import { type Account, callApi } from './support/accounts';
-import {
-  confirmDialog,
-  createHandle,
-  getField,
-  getHeading,
-  pressButton,
-} from './support/accountScreens';
+import { confirmDialog, createHandle, getHeading, pressButton } from './support/accountScreens';
 import { API_URL } from './support/addresses';
 import {
   chooseMenuAction,
@@ -23,6 +17,7 @@ import {
 } from './support/circle';
 import type { Device } from './support/device';
 import { expect, test } from './support/fixtures';
+import { getField } from './support/meals';
 
 const MINUTE_MS = 60_000;
 const DAY_MS = 24 * 60 * MINUTE_MS;
@@ -225,7 +220,7 @@ test('offline, a restarted app shows the cache read-only', async ({ page, device
   await page.reload();
   await selectTab(page, 'Circle');
 
-  await expect(page.getByText('it’s read-only until you’re back')).toBeVisible();
+  await expect(page.getByText('Circle is read-only')).toBeVisible();
   await expect(getSharedMeals(page)).toHaveText([/Lentil soup/]);
   await expect(page.getByRole('button', { name: 'React to Lentil soup' })).toBeDisabled();
   await device.setOffline(false);

@@ -1,5 +1,5 @@
 import { callApi } from '../support/accounts';
-import { createHandle, getField, getHeading, pressButton } from '../support/accountScreens';
+import { createHandle, getHeading, pressButton } from '../support/accountScreens';
 import { API_URL } from '../support/addresses';
 import {
   chooseMenuAction,
@@ -13,6 +13,7 @@ import {
   sendRequest,
 } from '../support/circle';
 import { expect, test } from '../support/fixtures';
+import { getField } from '../support/meals';
 import { captureScreen } from '../support/screenshots';
 
 test('friends and their meals', async ({ page, device }) => {

@@ -3,8 +3,9 @@ import { readFile } from 'node:fs/promises';
 import type { Locator, Page } from '@playwright/test';
 import type { Meal, Schemas } from '../../src/api/types';
 import { type Account, type AccountOptions, callApi, createAccount } from './accounts';
-import { createHandle, getField, pressButton } from './accountScreens';
+import { createHandle, pressButton } from './accountScreens';
 import { API_URL } from './addresses';
+import { getField } from './meals';
 
 export function createMember(options: AccountOptions = {}): Promise<Account> {
   return createAccount({ handle: createHandle(), ...options });

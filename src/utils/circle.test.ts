@@ -1,21 +1,13 @@
-import type { Circle, Friend } from '../api/circle';
+import { buildCircle, buildFriend } from '../testing/circleBuilders';
 import { findNextExpiry, getCircleAccess, removeExpiredMeals } from './circle';
 
 const BERLIN_MIDNIGHT = '2027-04-20T22:00:00Z';
 const LOS_ANGELES_MIDNIGHT = '2027-04-21T07:00:00Z';
 
-function buildFriend(handle: string, expiresAt: string): Friend {
-  const meal = { id: handle, name: 'Soup', photoKey: null, foods: [], reaction: null };
-  return { id: handle, handle, meals: [{ ...meal, slot: 'lunch', expiresAt }] };
-}
-
-const CIRCLE: Circle = {
-  friends: [buildFriend('ana', LOS_ANGELES_MIDNIGHT), buildFriend('ben', BERLIN_MIDNIGHT)],
-  incomingRequests: [],
-  outgoingRequests: [],
-  blockedMembers: [],
-  receivedReactions: [],
-};
+const CIRCLE = buildCircle(
+  buildFriend('ana', LOS_ANGELES_MIDNIGHT),
+  buildFriend('ben', BERLIN_MIDNIGHT),
+);
 
 test.each([
   [false, null, null, 'setupRequired'],

@@ -26,7 +26,7 @@ import { MemberMenu } from './MemberMenu';
 import { ReactionPicker } from './ReactionPicker';
 import { useReaction } from './useCircleAction';
 
-export function FriendMealScreen({ route }: ScreenProps<'FriendMeal'>) {
+export function FriendMealScreen({ route, navigation }: ScreenProps<'FriendMeal'>) {
   const { t } = useTranslation();
   const isOpenMeal = (meal: SharedMeal) => meal.id === route.params.mealId;
   const friend = useCircle()?.friends.find(({ meals }) => meals.some(isOpenMeal));
@@ -39,7 +39,9 @@ export function FriendMealScreen({ route }: ScreenProps<'FriendMeal'>) {
         tone="violet"
         title={t('circle.meal.goneTitle')}
         message={t('circle.meal.goneMessage')}
-      />
+      >
+        <Button variant="tonal" label={t('circle.meal.back')} onPress={() => navigation.goBack()} />
+      </EmptyState>
     </Screen>
   );
 }
@@ -65,8 +67,8 @@ function FriendMeal({ friend, meal }: { friend: Friend; meal: SharedMeal }) {
         }
         footer={meal.foods.length > 0 && <CopyButton meal={meal} />}
       >
-        <Card style={styles.summary}>
-          <View style={styles.titles}>
+        <Card style={styles.card}>
+          <View>
             <Text variant="eyebrow">
               {meal.photoKey === null ? slot : joinLabels(slot, handle)}
             </Text>
@@ -78,15 +80,15 @@ function FriendMeal({ friend, meal }: { friend: Friend; meal: SharedMeal }) {
           <NutrientGrid nutrients={totals} />
         </Card>
         <CircleNotice />
-        <Card style={styles.summary}>
-          <Text variant="eyebrow">{t('circle.reactions.yours')}</Text>
-          <ReactionPicker value={reaction} onChange={changeReaction} />
-        </Card>
         <ListGroup>
           {meal.foods.map((food, index) => (
             <FoodRow key={index} food={food} />
           ))}
         </ListGroup>
+        <Card style={styles.card}>
+          <Text variant="eyebrow">{t('circle.reactions.yours')}</Text>
+          <ReactionPicker value={reaction} onChange={changeReaction} />
+        </Card>
       </Screen>
       {meal.photoKey !== null && <StatusBarScrim />}
     </>
@@ -117,6 +119,5 @@ function CopyButton({ meal }: { meal: SharedMeal }) {
 }
 
 const styles = StyleSheet.create({
-  summary: { gap: spacing.sm },
-  titles: { gap: spacing.xs },
+  card: { gap: spacing.sm },
 });

@@ -11,7 +11,8 @@ const AVATAR_SIZE = 40;
 
 function Avatar({ handle }: { handle: string }) {
   const { colors } = useTheme();
-  const color = AVATAR_COLORS[handle.charCodeAt(0) % AVATAR_COLORS.length] ?? 'primaryContainer';
+  const checksum = [...handle].reduce((sum, character) => sum + character.charCodeAt(0), 0);
+  const color = AVATAR_COLORS[checksum % AVATAR_COLORS.length] ?? 'primaryContainer';
   return (
     <View aria-hidden style={[styles.avatar, { backgroundColor: colors[color] }]}>
       <Text variant="bodyStrong" maxFontSizeMultiplier={1.3}>

@@ -9,9 +9,9 @@ import { useCircle } from '../../../store/circleQueries';
 import { CIRCLE_MINIMUM_AGE, getRelationship } from '../../../utils/circle';
 import {
   Button,
-  ChipGroup,
   FieldMessage,
   Notice,
+  OptionCard,
   Screen,
   showSnackbar,
   StackHeader,
@@ -75,16 +75,17 @@ export function ReportMemberScreen({ route, navigation }: ScreenProps<'ReportMem
         </Text>
         <Text color="textSecondary">{t('circle.report.explanation')}</Text>
       </View>
-      <ChipGroup
-        label={t('circle.report.reason')}
-        options={REASONS.map((value) => ({
-          value,
-          label: t(`circle.report.reasons.${value}`, { age: CIRCLE_MINIMUM_AGE }),
-        }))}
-        value={reason}
-        onChange={setReason}
-      />
       <FieldMessage error={isSubmitted && !reason ? t('circle.report.reasonRequired') : null} />
+      <View role="radiogroup" aria-label={t('circle.report.reason')} style={styles.reasons}>
+        {REASONS.map((value) => (
+          <OptionCard
+            key={value}
+            title={t(`circle.report.reasons.${value}`, { age: CIRCLE_MINIMUM_AGE })}
+            isSelected={value === reason}
+            onPress={() => setReason(value)}
+          />
+        ))}
+      </View>
       <TextField
         label={t('circle.report.details')}
         multiline
@@ -96,4 +97,4 @@ export function ReportMemberScreen({ route, navigation }: ScreenProps<'ReportMem
   );
 }
 
-const styles = StyleSheet.create({ labels: { gap: spacing.xs } });
+const styles = StyleSheet.create({ labels: { gap: spacing.xs }, reasons: { gap: spacing.sm } });
