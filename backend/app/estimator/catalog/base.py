@@ -4,8 +4,7 @@ import re
 from collections.abc import Iterable, Iterator, Mapping, Sequence
 
 from app.estimator.catalog.food import Dataset, Food, Group, Portion
-from app.estimator.catalog.groups import GroupClassifier
-from app.estimator.catalog.names import format_plain_name, get_name_endings
+from app.estimator.catalog.names import get_name_endings
 from app.estimator.catalog.usda import UsdaRow
 
 # SR28 rows that only recipes use: FNDDS has these foods as eaten, without trade grades or mixes.
@@ -27,7 +26,7 @@ SINGLE_ITEM_UNITS = ("item", "sandwich", "bar", "serving")
 
 
 def build_base_foods(
-    usda_rows: Iterable[UsdaRow], classifier: GroupClassifier, everyday_foods: Sequence[Food]
+    usda_rows: Iterable[UsdaRow], groups: Mapping[str, Group], everyday_foods: Sequence[Food]
 ) -> Iterator[Food]:
     """Yield a food per row. It has the portions of the everyday food that it is a variety of."""
     relatives = {
@@ -40,12 +39,13 @@ def build_base_foods(
     for row in usda_rows:
         if not _is_searched(row):
             continue
-        name = format_plain_name(row.description)
-        group = classifier.classify(name, row)
-        template = relatives_by_row.get(row.description) or _find_template(name, group, relatives)
+        group = groups[row.group]
+        template = relatives_by_row.get(row.description) or _find_template(
+            row.name, group, relatives
+        )
         own_unit = next((unit for unit in SINGLE_ITEM_UNITS if unit in row.portions), None)
         yield Food(
-            name=name,
+            name=row.name,
             dataset=Dataset(row.reference.partition(":")[0]),
             group=group,
             nutrients=row.nutrients,

@@ -7,8 +7,7 @@ from pathlib import Path
 import rtoml
 from pydantic import BaseModel, ConfigDict, PositiveFloat, ValidationError
 
-from app.estimator.catalog.food import Dataset, Food, Portion, Role, parse_portion
-from app.estimator.catalog.groups import GroupClassifier
+from app.estimator.catalog.food import Dataset, Food, Group, Portion, Role, parse_portion
 from app.estimator.catalog.usda import UsdaRow
 from app.estimator.types import Nutrients, sum_nutrients
 
@@ -47,14 +46,14 @@ class Entry(BaseModel):
 
 
 def load_everyday_foods(
-    usda_rows: Mapping[str, UsdaRow], classifier: GroupClassifier, directory: Path = FOODS_DIRECTORY
+    usda_rows: Mapping[str, UsdaRow], groups: Mapping[str, Group], directory: Path = FOODS_DIRECTORY
 ) -> list[Food]:
     """Return the foods of all files in `directory`, or raise one CatalogError with every error."""
     entries, paths, errors = _read_entries(directory)
     foods = []
     for name, entry in entries.items():
         try:
-            food = _build_food(name, entries, usda_rows, classifier)
+            food = _build_food(name, entries, usda_rows, groups)
             foods.append(food)
             if entry.dry:
                 foods.append(_build_uncooked_food(food, _get_row(entry.dry, usda_rows)))
@@ -114,21 +113,20 @@ def _build_food(
     name: str,
     entries: Mapping[str, Entry],
     usda_rows: Mapping[str, UsdaRow],
-    classifier: GroupClassifier,
+    groups: Mapping[str, Group],
 ) -> Food:
     entry = entries[name]
     nutrients = _compute_nutrients(name, entries, usda_rows)
     row = usda_rows[entry.usda] if entry.usda else None
-    if entry.group:
-        group = classifier.get_group(entry.group)
-    elif row:
-        group = classifier.classify(name, row)
-    else:
+    group_name = entry.group or (row.group if row else None)
+    if group_name is None:
         raise ValueError("a recipe needs a group")
+    if group_name not in groups:
+        raise ValueError(f"unknown group {group_name!r}")
     return Food(
         name=name,
         dataset=Dataset.EVERYDAY,
-        group=group,
+        group=groups[group_name],
         nutrients=nutrients,
         portions=entry.portions,
         default=parse_portion(entry.default, entry.portions),

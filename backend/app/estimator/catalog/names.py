@@ -2,7 +2,6 @@
 
 import re
 import string
-from functools import cache
 
 from app.estimator.naming import format_in_sentence
 
@@ -34,7 +33,6 @@ def format_source(description: str) -> str:
     return f"USDA data for {format_in_sentence(format_plain_name(description))}"
 
 
-@cache
 def format_plain_name(description: str) -> str:
     """Reorder a description such as `Rice, brown, cooked, NFS` to `Cooked brown rice`."""
     head, *qualifiers = (part.strip() for part in _PARENTHETICAL.sub("", description).split(","))

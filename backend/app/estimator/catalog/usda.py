@@ -12,7 +12,9 @@ USDA_COLUMNS = (
     "dataset",
     "id",
     "description",
+    "name",
     "category",
+    "group",
     "kcal",
     "protein_g",
     "carbs_g",
@@ -27,7 +29,11 @@ class UsdaRow:
     reference: str
     """`sr:<NDB number>`, `fndds:<description>` or `branded:<description>`."""
     description: str
+    name: str
+    """The user-visible form of `description`."""
     category: str
+    group: str
+    """A table name in `data/groups.toml`."""
     nutrients: Nutrients
     """Per 100 g."""
     portions: Mapping[str, float]
@@ -42,12 +48,14 @@ def read_usda_rows() -> dict[str, UsdaRow]:
 
 
 def _parse_record(record: list[str]) -> UsdaRow:
-    dataset, row_id, description, category, *nutrients, portions = record
+    dataset, row_id, description, name, category, group, *nutrients, portions = record
     pairs = (portion.split("=") for portion in portions.split(";") if portion)
     return UsdaRow(
         reference=f"{dataset}:{row_id or description}",
         description=description,
+        name=name,
         category=category,
+        group=group,
         nutrients=Nutrients(*map(float, nutrients)),
         portions={unit: float(grams) for unit, grams in pairs},
     )

@@ -8,12 +8,16 @@ from app.estimator.text.matching import Mention
 from app.estimator.text.phrases import Link
 from app.estimator.text.portions import Basis, Serving, resolve_serving
 from app.estimator.text.tokens import Kind
+from app.estimator.text.units import is_bulk_unit
 from app.estimator.text.words import stem_name, stem_word
 
 MAX_REMOVED_SHARE = 0.4
 MAX_PART_EXCESS = 1.3
 
-_BLENDED_GROUPS = ("smoothie", "milkshake", "protein_shake")
+_BLENDED_GROUPS = ("smoothie", "milkshake")
+_SPREAD_BASE_GROUPS = ("bread", "bagel")
+# A recipe's fat and sugar are for cooking it; "with butter" means more on top.
+_COOKING_GROUPS = ("fat", "sugar")
 
 
 @dataclass(frozen=True, slots=True)
@@ -48,11 +52,12 @@ class Meal:
 def compose_meal(mentions: Sequence[Mention]) -> Meal:
     meal = Meal([], [])
     for main, dependents in _group_mentions(mentions):
-        is_eaten = main.link is not Link.NOT and main.quantity.count != 0
-        if not is_eaten:
+        if main.link is Link.NOT:
             meal.excluded.append(main.food)
         elif not _is_restatement(main, meal.items):
-            meal.items.extend(_compose_dish(main, dependents))
+            meal.items.extend(
+                item for item in _compose_dish(main, dependents) if item.serving.grams
+            )
         meal.excluded.extend(other.food for other in dependents if other.link is Link.NOT)
     return meal
 
@@ -63,14 +68,10 @@ def _group_mentions(mentions: Sequence[Mention]) -> list[tuple[Mention, list[Men
     link = Link.STOP
     for mention in mentions:
         link = _inherit_link(mention, link)
-        has_host = (
-            bool(groups)
-            and groups[-1][0].link is not Link.NOT
-            and groups[-1][0].quantity.count != 0
-        )
+        has_host = bool(groups) and groups[-1][0].link is not Link.NOT
         if has_host and link in (Link.FROM, Link.OR) and not mention.quantity.has_amount:
             continue
-        if has_host and link in (Link.WITH, Link.INSIDE, Link.NOT) and mention.quantity.count != 0:
+        if has_host and link in (Link.WITH, Link.INSIDE, Link.NOT):
             groups[-1][1].append(replace(mention, link=link))
         else:
             groups.append((replace(mention, link=link), []))
@@ -96,7 +97,7 @@ def _compose_dish(main: Mention, dependents: Sequence[Mention]) -> list[Item]:
 def _count_host_by_part(host: Item, mention: Mention) -> Serving | None:
     """Return the serving of an "omelet with 3 eggs", a dish that has a portion named "egg"."""
     unit, count = mention.food.name.lower(), mention.quantity.count
-    if count is None or host.mention.quantity.has_amount or unit not in host.food.portions:
+    if not count or host.mention.quantity.has_amount or unit not in host.food.portions:
         return None
     return Serving(count, unit, host.food.portions[unit], Basis.COUNTED)
 
@@ -105,13 +106,13 @@ def _build_addition(mention: Mention, host: Item) -> Item:
     if mention.link is not Link.INSIDE and not _is_addition(mention.food, host.food):
         return Item(mention, resolve_serving(mention))
     serving = resolve_serving(mention, host.food)
-    is_spread_on_each = host.food.group.name in ("bread", "bagel") and host.mention.quantity.count
+    is_spread = mention.food.group.role is Role.CONDIMENT and serving.basis is Basis.TYPICAL
     if (
-        is_spread_on_each
-        and serving.basis is Basis.TYPICAL
-        and mention.food.group.role is Role.CONDIMENT
+        is_spread
+        and host.food.group.name in _SPREAD_BASE_GROUPS
+        and not is_bulk_unit(host.serving.unit)
     ):
-        serving = serving.scale(host.serving.amount if host.serving.unit != "g" else 1)
+        serving = serving.scale(host.serving.amount)  # Each slice of "2 toasts with butter".
     return Item(mention, serving, host.food)
 
 
@@ -152,10 +153,7 @@ def _is_restatement(mention: Mention, items: Sequence[Item]) -> bool:
     if not items or mention.link is not Link.COMMA or mention.quantity.has_amount:
         return False
     previous = items[-1].food
-    is_class = (
-        len(mention.food.name.split()) == 1 and mention.food.name.lower() == previous.group.name
-    )
-    return mention.food is previous or is_class
+    return mention.food is previous or mention.food.name.lower() == previous.group.name
 
 
 def _is_addition(food: Food, host: Food) -> bool:
@@ -169,25 +167,25 @@ def _is_addition(food: Food, host: Food) -> bool:
 
 def _is_part(item: Item, host: Item) -> bool:
     """Return whether the numbers of `host` already count `item`."""
-    mention = item.mention
+    mention, quantity, host_quantity = item.mention, item.mention.quantity, host.mention.quantity
     if any(word.text == "extra" for word in mention.words):
         return False
-    if mention.quantity.has_amount:
-        share = host.food.recipe_shares.get(item.food.name, 0)
-        is_counted = mention.quantity.unit is None and mention.quantity.measure is None
-        return is_counted and item.serving.grams <= MAX_PART_EXCESS * share * host.serving.grams
-    is_weighed = host.mention.quantity.measure or host.mention.quantity.unit == "cup"
-    is_filling = item.host is not None and host.food.group.role is Role.DISH
-    if is_weighed and (
-        mention.link is Link.INSIDE or (is_filling and not mention.quantity.has_article)
-    ):
+    if quantity.unit or quantity.measure:
+        return False
+    if quantity.count:
+        included_grams = host.food.recipe_shares.get(item.food.name, 0) * host.serving.grams
+        return item.serving.grams <= MAX_PART_EXCESS * included_grams
+    if mention.link is Link.INSIDE and (host_quantity.measure or host_quantity.unit == "cup"):
+        return True
+    is_weighed_dish = host_quantity.measure and host.food.group.role is Role.DISH
+    if is_weighed_dish and item.food.group.role is Role.FILLING and not quantity.has_article:
         return True
     return _contains(host.food, mention)
 
 
 def _contains(dish: Food, mention: Mention) -> bool:
     part_names = list(dish.includes)
-    if dish.group.role is Role.DISH and mention.food.group.name not in ("fat", "sugar"):
+    if dish.group.role is Role.DISH and mention.food.group.name not in _COOKING_GROUPS:
         part_names += dish.recipe_shares
     part_stems = {
         *(stem_name(name)[-1] for name in part_names),

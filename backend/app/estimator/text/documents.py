@@ -30,6 +30,7 @@ BRAND_PENALTY = 1.0
 QUALIFIER_PENALTY = 0.35
 MINOR_PENALTY = 0.12
 NEUTRAL_PENALTY = 0.02
+MODIFIER_PENALTY_SHARE = 0.6
 
 STRONG_STEMS = stem_words(vocabulary.STRONG_MODIFIERS)
 _NEUTRAL_STEMS = stem_words(vocabulary.NEUTRAL_WORDS)
@@ -146,7 +147,7 @@ def _weigh_segment(segment: str, base_penalty: float) -> dict[str, float]:
         elif term in STRONG_STEMS:
             penalties[term] = STRONG_MODIFIER_PENALTY * share
         elif term in MODIFIER_STEMS:
-            penalties[term] = min(base_penalty, QUALIFIER_PENALTY) * 0.6 * share
+            penalties[term] = base_penalty * MODIFIER_PENALTY_SHARE * share
         else:
             penalties[term] = base_penalty * share
     if penalties and segment[:4].isupper():

@@ -31,7 +31,7 @@ def build_food(item: Item, corrections: Corrections, lexicon: Lexicon) -> Estima
     food, serving = item.food, item.serving
     estimated_food = EstimatedFood(
         name=food.name,
-        amount=float(f"{serving.amount:.4g}"),
+        amount=float(f"{serving.amount:.6g}"),
         unit=serving.unit,
         grams=serving.grams,
         nutrients=food.nutrients.scale(serving.grams / 100),

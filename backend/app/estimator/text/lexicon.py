@@ -9,7 +9,7 @@ from functools import cache
 from app.estimator.catalog import load_foods
 from app.estimator.catalog.food import Dataset, Food
 from app.estimator.text import vocabulary
-from app.estimator.text.documents import build_documents, clear_segment_caches
+from app.estimator.text.documents import DATASET_PRIORS, build_documents, clear_segment_caches
 from app.estimator.text.index import SearchIndex
 from app.estimator.text.spelling import Speller
 from app.estimator.text.tokens import Kind, Token, classify_words
@@ -25,7 +25,7 @@ from app.estimator.text.words import (
 @dataclass(frozen=True, slots=True, eq=False)
 class Lexicon:
     foods_by_name: Mapping[str, Food]
-    """Keyed by case-folded name or alias. Of foods that share one, the first by `Dataset`."""
+    """Keyed by case-folded name or alias. Of foods that share one, the one with the highest prior."""
     everyday_foods: Mapping[Food, tuple[str, ...]]
     """In the order of the data files, each with the stems of its name."""
     index: SearchIndex
@@ -64,7 +64,7 @@ def _build_lexicon() -> Lexicon:
         for name in (food.name, *food.aliases)
     }
     everyday_names = list(foods_by_name)
-    for food in sorted(foods, key=lambda food: list(Dataset).index(food.dataset)):
+    for food in sorted(foods, key=lambda food: -DATASET_PRIORS[food.dataset]):
         foods_by_name.setdefault(food.name.casefold(), food)
     index = SearchIndex(document for food in foods for document in build_documents(food))
     clear_segment_caches()
@@ -95,9 +95,12 @@ def _count_spelling_targets(names: Sequence[str]) -> Counter[str]:
 def _find_protected_names(names: Sequence[str]) -> Iterator[tuple[str, ...]]:
     no_names = PhraseTable[bool]({})
     for name in names:
+        if " " not in name and name.isalpha():
+            continue
         tokens = classify_words(replace_synonyms(split_words(name)), no_names)
         kinds = [token.kind for token in tokens]
         is_plain = set(kinds) <= {Kind.NOUN, Kind.MODIFIER} and kinds[-1] is Kind.NOUN
         is_quantified = kinds[0] is Kind.UNIT and "of" in (token.text for token in tokens)
-        if len(tokens) > 1 and not is_plain and not is_quantified:
+        is_negated = any(token.text == "not" for token in tokens[1:])
+        if len(tokens) > 1 and not (is_plain or is_quantified or is_negated):
             yield stem_name(name)

@@ -12,8 +12,8 @@ def name_meal(items: Sequence[Item]) -> str:
     """Return a name such as "Eggs and toast" or "Coffee with milk and sugar"."""
     mains = [(format_item_name(item), item.kcal) for item in items if item.host is None]
     additions = [(format_item_name(item), item.kcal) for item in items if item.host]
-    name = join_food_names(mains)
-    if len(mains) > 1 or not additions or " with" in name:
+    name = join_food_names(mains or additions)
+    if len(mains) != 1 or not additions or " with" in name:
         return name
     prefix = f"{name} with "
     long_name = prefix + list_largest_foods(additions, MAX_NAME_LENGTH - len(prefix))

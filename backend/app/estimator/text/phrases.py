@@ -1,6 +1,6 @@
 """Splits the tokens of a description into phrases, each with at most one quantity."""
 
-from collections.abc import Iterator, Sequence
+from collections.abc import Collection, Iterator, Sequence
 from dataclasses import dataclass, replace
 from enum import StrEnum
 
@@ -8,8 +8,8 @@ from app.estimator.text import vocabulary
 from app.estimator.text.quantities import EXACT_UNITS, Quantity, combine_numbers, parse_quantity
 from app.estimator.text.tokens import Kind, Token
 
-# Quantity words that also choose between foods: "a bar of chocolate".
-_NAMING_WORDS = frozenset({"bar", "stick", "cone", "patty", "fillet", "strip"})
+# Units before a food that also choose between foods: "a bar of chocolate".
+_FORM_UNITS = frozenset({"bar", "stick", "cone", "patty", "fillet", "strip"})
 _MEASURING_UNITS = EXACT_UNITS | set(vocabulary.VOLUME_UNITS)
 
 
@@ -61,7 +61,7 @@ def _split_runs(tokens: Sequence[Token]) -> Iterator[tuple[Link, list[Token]]]:
             yield link, run
             link, run = _PARENTHESIS_LINKS.get(token.text) or Link(token.text), []
             continue
-        if _starts_new_quantity(run, tokens[index:]):
+        if _starts_new_food(run, tokens[index:]):
             yield link, run
             link, run = Link.COMMA, []
         run.append(token)
@@ -82,59 +82,61 @@ def _drop_leading_parentheses(tokens: Sequence[Token]) -> Iterator[Token]:
             yield token
 
 
-def _starts_new_quantity(run: Sequence[Token], following: Sequence[Token]) -> bool:
-    """Tell "2 eggs 1 toast" (a new food) from "chicken 100g" (the same food)."""
-    token = following[0]
-    if not any(previous.kind is Kind.NOUN for previous in run):
+def _starts_new_food(run: Sequence[Token], following: Sequence[Token]) -> bool:
+    """Return whether `following` begins another food although no connector precedes it."""
+    kinds = [token.kind for token in run]
+    if Kind.NOUN not in kinds:
         return False
-    next_texts = [next_token.text for next_token in following[1:4]]
-    if token.kind in (Kind.NOUN, Kind.MODIFIER):
-        is_measured = [previous.kind for previous in run[-2:]] == [Kind.NUMBER, Kind.UNIT]
-        return is_measured and run[0].kind in (Kind.NOUN, Kind.MODIFIER)
-    if token.kind in (Kind.ARTICLE, Kind.VAGUE):
-        return True
-    if token.kind in (Kind.UNIT, Kind.SIZE):
-        is_counted = run[-1].kind is Kind.NUMBER or any(
-            previous.kind is Kind.ARTICLE for previous in run
-        )
-        return not is_counted and "of" in next_texts[:1]
-    if token.kind is not Kind.NUMBER or run[-1].kind is Kind.TIMES:
+    match following[0].kind:
+        case Kind.ARTICLE | Kind.VAGUE:  # "coffee | a banana"
+            return True
+        case Kind.NOUN | Kind.MODIFIER:  # "chicken 150 g | rice"
+            return kinds[-2:] == [Kind.NUMBER, Kind.UNIT] and kinds[0] in (Kind.NOUN, Kind.MODIFIER)
+        case Kind.UNIT | Kind.SIZE:  # "coffee | glass of water", but not "a juice box of apple"
+            is_counted = kinds[-1] is Kind.NUMBER or Kind.ARTICLE in kinds
+            return not is_counted and _is_followed_by(following, {"of"})
+        case Kind.NUMBER:
+            return kinds[-1] is not Kind.TIMES and _counts_next_food(kinds, following)
+        case _:
+            return False
+
+
+def _counts_next_food(run_kinds: Sequence[Kind], following: Sequence[Token]) -> bool:
+    """Tell the number of "2 eggs 1 toast" from those of "eggs 2" and "chicken 100 g"."""
+    rest = [token for token in following[1:3] if token.kind is not Kind.TIMES]
+    if not rest or rest[0].kind is Kind.CONNECTOR:
         return False
-    if len(following) < 2 or following[1].kind in (Kind.CONNECTOR, Kind.TIMES):
-        return (
-            len(following) > 2
-            and following[1].kind is Kind.TIMES
-            and following[2].kind is not Kind.CONNECTOR
-        )
-    if any(previous.kind in (Kind.NUMBER, Kind.ARTICLE) for previous in run):
+    if Kind.NUMBER in run_kinds or Kind.ARTICLE in run_kinds:
         return True
-    return not (next_texts and next_texts[0] in _MEASURING_UNITS and "of" not in next_texts[1:2])
+    return not _is_followed_by(following, _MEASURING_UNITS) or _is_followed_by(rest, {"of"})
+
+
+def _is_followed_by(tokens: Sequence[Token], texts: Collection[str]) -> bool:
+    return len(tokens) > 1 and tokens[1].text in texts
 
 
 def _build_phrase(link: Link, run: Sequence[Token]) -> Phrase:
     words: list[Token] = []
     quantity_tokens: list[Token] = []
-    has_noun = False
     for index, token in enumerate(run):
-        has_noun = has_noun or token.kind is Kind.NOUN
-        is_counted = (index > 0 and run[index - 1].kind is Kind.NUMBER) or any(
-            following.text == "of" for following in run[index + 1 : index + 2]
-        )
-        if token.kind in (Kind.NOUN, Kind.MODIFIER) or (
-            token.kind is Kind.UNIT and has_noun and not is_counted
-        ):
+        if token.kind in (Kind.NOUN, Kind.MODIFIER) or _is_trailing_unit(run, index):
             words.append(token)
-        elif token.kind is Kind.SIZE and _describes_next_word(run[index:]):
+        elif token.kind is Kind.SIZE and _is_followed_by(run[index:], vocabulary.SIZED_ATTRIBUTES):
             words.append(replace(token, kind=Kind.MODIFIER))
         else:
             quantity_tokens.append(token)
-            if token.text in _NAMING_WORDS:
+            if token.text in _FORM_UNITS:
                 words.append(replace(token, kind=Kind.MODIFIER))
     return Phrase(link, parse_quantity(quantity_tokens), tuple(words))
 
 
-def _describes_next_word(tokens: Sequence[Token]) -> bool:
-    return len(tokens) > 1 and tokens[1].text in ("crust", "rare", "roast", "grain", "cut")
+def _is_trailing_unit(run: Sequence[Token], index: int) -> bool:
+    return (
+        run[index].kind is Kind.UNIT
+        and any(token.kind is Kind.NOUN for token in run[:index])
+        and run[index - 1].kind is not Kind.NUMBER
+        and not _is_followed_by(run[index:], {"of"})
+    )
 
 
 def _fold_nounless_phrases(phrases: Sequence[Phrase]) -> list[Phrase]:

@@ -12,6 +12,7 @@ from app.estimator.text.words import stem_word
 
 MAX_PLURAL_ITEM_KCAL = 220
 MIN_COUNT_READ_AS_GRAMS = 50
+MAX_PORTION_COUNT = 3
 SIDE_PORTION_FACTOR = 0.5
 WHOLE_PIZZA_INCHES = 14
 
@@ -86,19 +87,15 @@ def _resolve_measure(food: Food, measure: Portion) -> Serving:
 
 
 def _find_named_unit(mention: Mention) -> str | None:
-    """Return a unit among the food's words, such as the egg of "3 egg omelet"."""
-    food, quantity = mention.food, mention.quantity
-    units = {stem_word(unit): unit for unit in food.portions}
+    """Return a unit among the food's words: "3 egg omelet", "pizza slice", "whole pizza"."""
+    if mention.quantity.size:
+        return None
+    units = {stem_word(unit): unit for unit in mention.food.portions}
+    if mention.words and mention.words[0].text == "whole" and "whole" in mention.food.portions:
+        return "whole"
     for word in reversed(mention.words):
-        is_trailing_unit = word.kind is Kind.UNIT
-        if (
-            word.stem in units
-            and not quantity.size
-            and (quantity.is_stated or is_trailing_unit or word.text == "whole")
-        ):
-            is_whole_grain = word.text == "whole" and word is not mention.words[0]
-            if not is_whole_grain:
-                return units[word.stem]
+        if word.stem in units and (mention.quantity.is_stated or word.kind is Kind.UNIT):
+            return units[word.stem]
     return None
 
 
@@ -139,8 +136,8 @@ def _resolve_items(mention: Mention, count: float, host: Food | None) -> Serving
         whole_grams = find_unit_grams(food, "whole") or food.default_grams
         return Serving(count * area_ratio * whole_grams, "g", 1, Basis.APPROXIMATE)
     item_unit = _find_item_unit(mention, count)
-    if item_unit is None and count >= MIN_COUNT_READ_AS_GRAMS:
-        return Serving(count, "g", 1, Basis.APPROXIMATE)
+    if count >= MIN_COUNT_READ_AS_GRAMS and not mention.is_plural:
+        return Serving(count, "g", 1, Basis.APPROXIMATE)  # "rice 200"
     if item_unit:
         return (_resolve_unit(food, item_unit, size) or _resolve_unstated(mention)).scale(count)
     basis = Basis.APPROXIMATE if size else Basis.TYPICAL
@@ -167,7 +164,10 @@ def _find_item_unit(mention: Mention, count: float) -> str | None:
         and food.default.unit in ("slice", "piece", "serving")
     ):
         return "whole"
-    is_sized_portion = split_size(food.default.unit)[0] and food.name.endswith("s") and count > 3
+    # "20 fries" counts pieces, although the default unit of fries is a medium order.
+    is_sized_portion = (
+        split_size(food.default.unit)[0] and food.name.endswith("s") and count > MAX_PORTION_COUNT
+    )
     if not is_bulk_unit(food.default.unit) and not (is_sized_portion and "piece" in food.portions):
         return food.default.unit
     if food.group.role is Role.DRINK or (count <= 1 and is_plural):
@@ -175,8 +175,12 @@ def _find_item_unit(mention: Mention, count: float) -> str | None:
     candidates = [unit for unit in ("medium", "piece", *food.portions) if unit in food.portions]
     unit = next((unit for unit in candidates if not is_bulk_unit(unit)), None)
     if unit is None:
-        return "piece" if count > 3 and "piece" in food.group.portions and is_plural else None
-    is_countable = is_plural or food.name.endswith("s") or count > 3
+        return (
+            "piece"
+            if count > MAX_PORTION_COUNT and "piece" in food.group.portions and is_plural
+            else None
+        )
+    is_countable = is_plural or food.name.endswith("s") or count > MAX_PORTION_COUNT
     return unit if is_countable or food.portions[unit] >= food.default_grams / 2 else None
 
 
@@ -195,6 +199,7 @@ def _resolve_unstated(mention: Mention) -> Serving:
 
 
 def resolve_addition(food: Food, host: Food) -> Serving:
+    """Return the typical serving of `food` in or on `host`."""
     if food.group.name in host.group.additions:
         grams = host.group.additions[food.group.name]
         unit = "cup" if grams > 100 else "tbsp" if grams > 12 else "tsp"

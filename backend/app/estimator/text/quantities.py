@@ -5,14 +5,14 @@ from dataclasses import dataclass, replace
 
 from app.estimator.catalog.food import Portion
 from app.estimator.text import vocabulary
-from app.estimator.text.tokens import Kind, Token
+from app.estimator.text.tokens import MAX_NUMBER, Kind, Token
 
 EXACT_UNITS = frozenset({*vocabulary.MASS_UNITS, "ml", "cl", "dl", "l", "fl oz", "kcal"})
 
 
 @dataclass(frozen=True, slots=True)
 class Quantity:
-    """ "Two large 12 oz cans" has count 2, size large, unit can and a measure of 12 oz."""
+    """The text "two large 12 oz cans" has count 2, size large, unit can and a measure of 12 oz."""
 
     count: float | None = None
     size: str | None = None
@@ -67,7 +67,9 @@ def combine_numbers(tokens: Sequence[Token]) -> list[Token]:
         if value is None:
             combined.append(replace(token, kind=Kind.NUMBER))
         else:
-            combined[start - 1 :] = [replace(combined[start - 1], value=value, end=token.end)]
+            combined[start - 1 :] = [
+                replace(combined[start - 1], value=min(value, MAX_NUMBER), end=token.end)
+            ]
     return combined
 
 
@@ -78,7 +80,7 @@ def _combine_pair(first: float, between: list[str], second: Token) -> float | No
         return (first + second.value) / 2
     if second.kind is Kind.MULTIPLIER:
         return first * second.value
-    is_fraction = "/" in second.text and second.value < 1 and first.is_integer()
+    is_fraction = "/" in second.text and second.value < 1 and first % 1 == 0
     is_compound = second.text.isalpha() and first >= 20 and first % 10 == 0 and second.value < 10
     if not between and (is_fraction or is_compound):
         return first + second.value

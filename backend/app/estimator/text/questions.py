@@ -19,7 +19,7 @@ MIN_BOWL_GRAMS = 130
 MAX_SMALL_ITEM_GRAMS = 65
 
 _BOWL_CUPS = {"A small bowl": 1, "A regular bowl": 1.5, "A large bowl": 2.5}
-_SIZE_FACTORS = {"small": 0.55, "regular": 1, "large": 1.6}
+_SIZE_FACTORS = {"small": 0.5, "regular": 1, "large": 1.5}
 
 
 @dataclass(frozen=True, slots=True)
@@ -97,7 +97,7 @@ def _list_servings(food: Food) -> dict[str, Serving]:
             for count in counts
         }
     return {
-        f"A {size} portion": default.scale(factor).round_amount()
+        f"A {size} portion": replace(default, amount=float(f"{default.amount * factor:.2g}"))
         for size, factor in _SIZE_FACTORS.items()
     }
 

@@ -9,7 +9,7 @@ from fractions import Fraction
 from app.estimator.text import vocabulary
 from app.estimator.text.words import PhraseTable, Word, build_phrase_table, stem_word, stem_words
 
-MAX_NUMBER = 1_000_000
+MAX_NUMBER = 100_000.0
 
 _NUMBER_PATTERN = re.compile(r"[0-9]*[.,/]?[0-9]+([.,][0-9]+)*")
 _THOUSANDS_SEPARATOR = re.compile(r"(?<=[1-9]),(?=\d{3}\b)|(?<=\d0),(?=\d{3}\b)")

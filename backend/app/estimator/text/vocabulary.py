@@ -29,6 +29,7 @@ EMOJI: Mapping[str, str] = _words["emoji"]
 ARTICLES: frozenset[str] = frozenset(_quantities["articles"])
 COUNT_UNITS: frozenset[str] = frozenset(_quantities["count_units"])
 NAMING_UNITS: frozenset[str] = frozenset(_quantities["naming_units"])
+SIZED_ATTRIBUTES: frozenset[str] = frozenset(_quantities["sized_attributes"])
 CONTAINER_UNITS: frozenset[str] = frozenset(_quantities["container_units"])
 IGNORED_UNITS: frozenset[str] = frozenset(_quantities["ignored_units"])
 NUMBERS: Mapping[str, float] = _quantities["numbers"]

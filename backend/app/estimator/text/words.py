@@ -37,7 +37,7 @@ _GROUP_TEXTS = {
 }
 _SYMBOL_TEXTS = {'"': "inch", "w/": "with", "[": "(", "]": ")"}
 _IGNORED_CHARACTERS = re.compile(r"[\u0300-\u036f'’ ]")
-_DERIVED_WORD = re.compile(r"(ed|ing|er|al|ful|....ly)$")
+_DERIVED_WORD = re.compile(r"(ed|ing|er|or|al|ful|....ly)$")
 _stemmer = Stemmer.Stemmer("english", 0)
 
 
@@ -134,6 +134,7 @@ def replace_synonyms(words: Sequence[Word]) -> list[Word]:
     return replaced
 
 
+@lru_cache(maxsize=8192)
 def stem_name(name: str) -> tuple[str, ...]:
     """Return the stems of a food name, with "&" spelled out."""
     words = replace_synonyms(split_words(name))
