@@ -25,7 +25,7 @@ from app.estimator.text.words import (
 @dataclass(frozen=True, slots=True, eq=False)
 class Lexicon:
     foods_by_name: Mapping[str, Food]
-    """Keyed by case-folded name or alias. Of foods that share one, the one with the highest prior."""
+    """Keyed by case-folded name or alias; everyday foods take precedence, then FNDDS."""
     everyday_foods: Mapping[Food, tuple[str, ...]]
     """In the order of the data files, each with the stems of its name."""
     index: SearchIndex

@@ -176,8 +176,11 @@ def _is_descriptive(other: Mention, mention: Mention) -> bool:
     # The lamb of a "lamb gyro" replaces the meat that the dish already has.
     has_meat = mention.food.nutrients.protein_g >= MIN_MEAT_DISH_PROTEIN
     is_meat = other.food.group.name in _MEAT_GROUPS
-    return (is_meat and has_meat and is_before) or (
-        is_class and other.food.group.role is not Role.FILLING
+    is_second_dish = other.food.group.role is Role.DISH and mention.quantity.is_stated
+    return (
+        (is_meat and has_meat)
+        or is_second_dish
+        or (is_class and other.food.group.role is not Role.FILLING)
     )
 
 

@@ -123,4 +123,4 @@ def _classify_word(word: Word) -> Token:
         and word.text[-1] == "s"
     ):
         return Token(Kind.FILLER, *word)
-    return Token(Kind.NOUN if word.text.isalpha() else Kind.FILLER, *word)
+    return Token(Kind.NOUN if word.text[0].isalpha() else Kind.FILLER, *word)

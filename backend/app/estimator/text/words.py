@@ -17,7 +17,7 @@ _WORD_PATTERN = re.compile(
       (?P<time>\b\d{1,2}(?::\d\d)?\ ?[ap]m\b | \b\d{1,2}:\d\d\b)
     | \d+(?:\.\d+)?\ ?%
     | \d+[/⁄]\d+ | \d+(?:,\d{3})*[.,]\d+ | (?<![\w.])\.\d+ | \d+ | [¼-¾⅐-⅞]
-    | \bw/o\b | \bw/
+    | \bw/o\b | \bw/ | \b[bgv]\d{1,2}\b
     | (?<=\d\ )(?-i:(?P<tablespoon>T)|(?P<teaspoon>t))(?=\ )(?!\ bone)
     | [^\W\d_¼-¾⅐-⅞]+(?:['’][^\W\d_]+)*
     | (?P<range>(?<=\d)\ ?[-–]\ ?(?=\d))
