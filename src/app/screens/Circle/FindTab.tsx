@@ -28,7 +28,7 @@ function OwnHandleCard({ handle }: { handle: string }) {
         <Text variant="eyebrow" color="onHeroSecondary">
           {t('circle.find.yourHandle')}
         </Text>
-        <Text selectable variant="headline" color="onHero">
+        <Text selectable variant="heading" color="onHero">
           {t('circle.handle', { handle })}
         </Text>
       </View>
