@@ -1,6 +1,7 @@
 import pytest
 
 from app.estimator.text import estimate_text
+from app.schemas.foods import MAX_FOOD_KCAL
 from tests.estimator.helpers import get_names, get_only_food
 
 
@@ -21,6 +22,7 @@ from tests.estimator.helpers import get_names, get_only_food
         ("2-3 slices of ham", 2.5, "slice"),
         ("2 or 3 slices of ham", 2.5, "slice"),
         ("ham 80g", 80, "g"),
+        ("100 g flour", 100, "g"),
         ("rice 200", 200, "g"),
         ("two 12 oz beers", 24, "oz"),
         ("2x banana", 2, "medium"),
@@ -105,3 +107,10 @@ def test_implausible_amount_is_flagged(description):
     estimate = estimate_text(description)
     assert estimate.foods[0].is_implausible
     assert estimate.confidence < 0.6
+
+
+@pytest.mark.parametrize("description", ["99999999999 eggs", "9999 kg butter", "0.00001 g rice"])
+def test_absurd_amount_stays_within_the_limits_of_a_stored_food(description):
+    food = get_only_food(description)
+    assert 0.001 <= food.amount <= 100_000
+    assert food.nutrients.kcal <= MAX_FOOD_KCAL

@@ -36,7 +36,7 @@ STRONG_STEMS = stem_words(vocabulary.STRONG_MODIFIERS)
 _NEUTRAL_STEMS = stem_words(vocabulary.NEUTRAL_WORDS)
 _PREPOSITIONS = stem_words(frozenset({"with", "on", "in", "from"}))
 _HEAD_ENDINGS = _PREPOSITIONS | {"and", "or"}
-_NEGATIONS = stem_words(frozenset({"no", "not", "without", "than", "excluding"}))
+_NEGATIONS = stem_words(frozenset({"no", "non", "not", "without", "than", "excluding"}))
 STOP_STEMS = _PREPOSITIONS | stem_words(
     frozenset(
         {

@@ -7,10 +7,15 @@ from app.estimator.text import confidence
 from app.estimator.text.composition import Item, Meal
 from app.estimator.text.lexicon import Lexicon
 from app.estimator.text.naming import name_meal
+from app.estimator.text.portions import Serving
 from app.estimator.text.related import find_alternatives, suggest_foods
 from app.estimator.text.units import list_units
 from app.estimator.types import Corrections, Estimate, EstimatedFood, PortionCorrection
 
+MIN_AMOUNT = 0.001
+MAX_AMOUNT = 100_000
+MAX_FOOD_GRAMS = 50_000
+MAX_FOOD_KCAL = 50_000
 USUAL_PORTION_ERROR = 0.12
 USUAL_PORTION_SOURCE = "Your usual portion"
 
@@ -27,8 +32,18 @@ def get_usual_names(meal: Meal, corrections: Corrections) -> set[str]:
     return {item.food.name for item in meal.items if find_correction(item, corrections)}
 
 
+def _limit_serving(item: Item) -> Serving:
+    """Keep an absurd amount, which is flagged as implausible, within what a meal can store."""
+    serving = item.serving
+    max_grams = min(
+        MAX_FOOD_GRAMS, MAX_FOOD_GRAMS * MAX_FOOD_KCAL / max(item.food.get_kcal(MAX_FOOD_GRAMS), 1)
+    )
+    max_amount = min(max_grams / serving.unit_grams, MAX_AMOUNT)
+    return replace(serving, amount=min(max(serving.amount, MIN_AMOUNT), max_amount))
+
+
 def build_food(item: Item, corrections: Corrections, lexicon: Lexicon) -> EstimatedFood:
-    food, serving = item.food, item.serving
+    food, serving = item.food, _limit_serving(item)
     estimated_food = EstimatedFood(
         name=food.name,
         amount=float(f"{serving.amount:.6g}"),

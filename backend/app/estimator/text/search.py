@@ -15,7 +15,7 @@ from app.estimator.text.phrases import Link, Phrase
 from app.estimator.text.tokens import Kind, Token
 
 NOUN_WEIGHT = 1.0
-DECISIVE_MODIFIER_WEIGHT = 1.4
+DECISIVE_MODIFIER_WEIGHT = 1.6
 STRONG_MODIFIER_WEIGHT = 1.0
 WEAK_MODIFIER_WEIGHT = 0.5
 FAINT_MODIFIER_WEIGHT = 0.25

@@ -59,6 +59,8 @@ _KEYWORDS = build_phrase_table(
         for phrase in phrases
     }
 )
+# After a number these are units: "100 g flour" is not gram flour, but "1 pound cake" is a cake.
+_MEASURES = {*vocabulary.MASS_UNITS, *vocabulary.VOLUME_UNITS} - {"lb"}
 _VALUE_TABLES = (
     (Kind.NUMBER, vocabulary.NUMBERS),
     (Kind.MULTIPLIER, vocabulary.MULTIPLIERS),
@@ -85,7 +87,9 @@ def classify_words(words: Sequence[Word], food_names: PhraseTable[bool]) -> list
     while index < len(words):
         name_length, _ = food_names.find(stems, index) or (0, False)
         keyword_length, keyword = _KEYWORDS.find(stems, index) or (0, None)
-        if name_length > keyword_length:
+        is_counted = bool(tokens) and tokens[-1].kind is Kind.NUMBER
+        is_measure = is_counted and keyword is not None and keyword[1] in _MEASURES
+        if name_length > keyword_length and not is_measure:
             tokens += _classify_name(words[index : index + name_length])
             index += name_length
         elif keyword:
