@@ -37,15 +37,20 @@ async function openYesterday(page: Page): Promise<void> {
   await expect(getDayHeading(page, 'Yesterday')).toBeVisible();
 }
 
+/** Uses touch events, because a mouse drag ends in a click and a finger's does not. */
 async function swipe(page: Page, target: Locator, direction: 'left' | 'right'): Promise<void> {
-  await target.hover();
-  const { y = 0, height = 0 } = (await target.boundingBox()) ?? {};
-  const [startX, endX] = direction === 'right' ? [100, 300] : [300, 100];
-  await page.mouse.move(startX, y + height / 2);
-  await page.mouse.down();
-  await page.mouse.move(endX, y + height / 2, { steps: 10 });
-  await page.mouse.up();
+  const y = await target.evaluate((element) => element.getBoundingClientRect().top + 20);
+  const positions = [100, 150, 200, 250, 300];
+  if (direction === 'left') positions.reverse();
+  const session = await page.context().newCDPSession(page);
+  for (const [index, x] of positions.entries()) {
+    const type = index === 0 ? 'touchStart' : 'touchMove';
+    await session.send('Input.dispatchTouchEvent', { type, touchPoints: [{ x, y }] });
+  }
+  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
 }
+
+test.use({ hasTouch: true });
 
 test('a meal added with "+" while the Diary shows yesterday lands on yesterday', async ({
   page,
@@ -148,6 +153,7 @@ test('swiping a meal row changes the day without opening the meal, and stops at 
   await expect(getDayHeading(page, 'Yesterday')).toBeVisible();
 
   await swipe(page, getMealRow(page).first(), 'left');
+  await expect(getDayHeading(page, 'Today')).toBeVisible();
   await swipe(page, getMealRow(page).first(), 'left');
   await expect(getDayHeading(page, 'Today')).toBeVisible();
   await expect(getButton(page, 'Next day')).toBeDisabled();

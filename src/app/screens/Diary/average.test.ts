@@ -1,11 +1,11 @@
 import type { Meal } from '../../../api/types';
-import { NO_NUTRIENTS } from '../../../utils/nutrients';
+import { buildFood, buildMeal } from '../../../testing/builders';
 import { getDailyAverage } from './average';
 
 const TODAY = '2027-01-10';
 
 function createMeal(localDate: string, kcal: number, status: Meal['status'] = 'ready') {
-  return { localDate, status, foods: [{ ...NO_NUTRIENTS, kcal }] } as Meal;
+  return buildMeal({ localDate, status, foods: [buildFood({ kcal })] });
 }
 
 test('days without meals do not lower the average', () => {

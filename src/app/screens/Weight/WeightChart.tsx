@@ -29,7 +29,7 @@ export const WeightChart = memo(function WeightChart({ model, today }: WeightCha
   const { startOffset, endOffset } = model;
   const labelOffsets = [startOffset, Math.round((startOffset + endOffset) / 2), endOffset];
   return (
-    <View onLayout={(event) => setWidth(event.nativeEvent.layout.width)}>
+    <View testID="weight-chart" onLayout={(event) => setWidth(event.nativeEvent.layout.width)}>
       <View style={styles.plot}>
         {width > 0 && <Plot model={model} width={width - AXIS_LABEL_WIDTH} />}
       </View>
