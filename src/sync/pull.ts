@@ -1,5 +1,6 @@
 import { fetchMeals } from '../api/meals';
 import { fetchSyncPage } from '../api/sync';
+import type { Guide, Meal } from '../api/types';
 import { readDatabase, writeDatabase } from '../database/connection';
 import { findDocument, saveDocument } from '../database/documents';
 import { saveGuides } from '../database/guides';
@@ -14,8 +15,7 @@ export async function pullPage(): Promise<boolean> {
   const position = await readDatabase((sql) => findDocument(sql, 'pullPosition'));
   const page = await fetchSyncPage(position?.cursor ?? 0);
   // Pages run oldest first, so a long first pull would reach today's meals last.
-  const todaysMeals =
-    !position && page.hasMore ? await fetchMeals(formatLocalDate(new Date())) : [];
+  const todaysMeals = !position && page.hasMore ? await pullToday(page.guides) : [];
 
   const deletedIds = new Set([...page.deletedMealIds, ...page.deletedWeightIds]);
   await removeFromOutbox(
@@ -31,6 +31,16 @@ export async function pullPage(): Promise<boolean> {
     },
   );
   return page.hasMore;
+}
+
+/** A small transaction of its own, so that Today does not wait for a full page to be stored. */
+async function pullToday(guides: Guide[]): Promise<Meal[]> {
+  const meals = await fetchMeals(formatLocalDate(new Date()));
+  await writeDatabase(async (sql) => {
+    await saveGuides(sql, guides);
+    await mealTable.save(sql, meals);
+  });
+  return meals;
 }
 
 /** Queues again what was refused for lack of a subscription. Resolves to whether there was any. */
