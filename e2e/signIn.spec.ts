@@ -41,8 +41,8 @@ test('the emailed link signs in when it launches the app', async ({ page }) => {
   await getField(page, '6-digit code').waitFor();
   const parameters = new URLSearchParams({ email, code: await getLatestCode(email) });
 
-  await page.goto('about:blank');
-  await page.goto(`/#/sign-in?${parameters}`);
+  // The query string makes this a page load; the fragment stands in for the app's URL scheme.
+  await page.goto(`/?launch#/sign-in?${parameters}`);
 
   await expect(getHeading(page, 'Today')).toBeVisible();
 });

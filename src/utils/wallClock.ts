@@ -1,3 +1,4 @@
+import { getCalendars } from 'expo-localization';
 import { parseNumber } from './numbers';
 
 export type DayPeriod = 'AM' | 'PM';
@@ -39,4 +40,12 @@ export function parseClockFields({ hour, minute, period }: ClockFields): string 
 export function formatWallClockTime(time: string, uses24HourClock: boolean): string {
   const { hour, minute, period } = convertToClockFields(time, uses24HourClock);
   return period ? `${hour}:${minute} ${period}` : `${hour}:${minute}`;
+}
+
+/** The device's setting, or its locale's convention where the device reports none. */
+export function checkUses24HourClock(): boolean {
+  return (
+    getCalendars()[0].uses24hourClock ??
+    !new Intl.DateTimeFormat(undefined, { hour: 'numeric' }).resolvedOptions().hour12
+  );
 }

@@ -12,8 +12,6 @@ const ioniconsByMaterialName: Record<string, IconName> = {
   'calendar-blank': 'calendar-outline',
   'chevron-left': 'chevron-back',
   'chevron-right': 'chevron-forward',
-  'clock-outline': 'time-outline',
-  'keyboard-outline': 'keypad-outline',
   'menu-down': 'chevron-down',
   'menu-up': 'chevron-up',
 };

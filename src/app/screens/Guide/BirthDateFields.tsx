@@ -8,17 +8,21 @@ import { parseNumber } from '../../../utils/numbers';
 import { Button, DatePicker, FieldMessage, NumberField } from '../../components';
 import { PICKER_LOCALE } from '../../components/DatePicker';
 import { spacing } from '../../styles/theme';
-import { getBirthDateError, type GuideFieldsProps, MAX_AGE } from './guideDraft';
+import { getBirthDateError, getKeys, type GuideFieldsProps, MAX_AGE } from './guideDraft';
 
 const PART_LENGTHS = { day: 2, month: 2, year: 4 };
 
 type PartName = keyof typeof PART_LENGTHS;
 type DateParts = Record<PartName, string>;
 
-const PART_ORDER = new Intl.DateTimeFormat(PICKER_LOCALE)
-  .formatToParts(new Date())
-  .map((part): string => part.type)
-  .filter((type): type is PartName => type in PART_LENGTHS);
+const SAMPLE_PARTS: DateParts = { day: '22', month: '11', year: '2003' };
+const SAMPLE_TEXT = parseLocalDate('2003-11-22').toLocaleDateString(PICKER_LOCALE);
+
+/** The order in which the device's region writes a date. */
+const PART_ORDER = getKeys(SAMPLE_PARTS).sort(
+  (first, second) =>
+    SAMPLE_TEXT.indexOf(SAMPLE_PARTS[first]) - SAMPLE_TEXT.indexOf(SAMPLE_PARTS[second]),
+);
 
 function splitDate(date: string | null): DateParts {
   const [year = '', month = '', day = ''] = date?.split('-') ?? [];

@@ -1,5 +1,4 @@
 import { openSettings } from 'expo-linking';
-import { useCalendars } from 'expo-localization';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useProfile } from '../../../store/accountStore';
@@ -9,7 +8,7 @@ import {
   saveReminder,
   useRemindersStore,
 } from '../../../store/remindersStore';
-import { formatWallClockTime } from '../../../utils/wallClock';
+import { checkUses24HourClock, formatWallClockTime } from '../../../utils/wallClock';
 import { Chip, ListGroup, ListRow, Notice, SectionHeader, Sheet, Toggle } from '../../components';
 import { showSaveFailure } from '../../errorMessages';
 import { TimeForm } from './TimeForm';
@@ -35,7 +34,7 @@ function PermissionHint() {
 export function RemindersSection() {
   const { t } = useTranslation();
   const { reminders } = useProfile();
-  const uses24HourClock = useCalendars()[0].uses24hourClock ?? true;
+  const uses24HourClock = checkUses24HourClock();
   const [editedReminder, setEditedReminder] = useState<Reminder | null>(null);
 
   function renderRow(reminder: Reminder) {
