@@ -26,8 +26,9 @@ def create_app(settings: Settings, integrations: Integrations) -> FastAPI:
             app.state.runtime = runtime
             relay_task = asyncio.create_task(runtime.events.relay_forever())
             yield
-            relay_task.cancel()
-            await asyncio.wait([relay_task])
+            # On Python 3.11 a Redis command can swallow a cancellation, so it is repeated.
+            while relay_task.cancel():
+                await asyncio.wait([relay_task], timeout=1)
 
     app = FastAPI(title=API_TITLE, version=API_VERSION, lifespan=hold_runtime, openapi_url=None)
     app.include_router(api_router)

@@ -56,7 +56,7 @@ QUEUES: dict[QueueName, QueueOptions] = {
     "schedules": QueueOptions(5, job_timeout_seconds=300, poll_delay_seconds=0.5),
 }
 SUBSCRIPTION_CHECK_TIMEOUT_SECONDS = 55
-REDIS_TIMEOUT_SECONDS = 10
+REDIS_CONNECT_TIMEOUT_SECONDS = 10
 
 
 async def estimate_meal(ctx: JobContext, user_id: str, meal_id: str, version: int) -> None:
@@ -110,10 +110,12 @@ def create_schedules(key_prefix: str) -> list[CronJob]:
 def create_queue_worker(queue_name: QueueName, ctx: JobContext) -> Worker:
     settings: Settings = ctx["runtime"].settings
     queue = QUEUES[queue_name]
+    # No socket_timeout: redis-py implements it with asyncio.wait_for, which on Python 3.11 can
+    # swallow the cancellation that stops this worker.
     connection_pool = ConnectionPool.from_url(
         settings.redis_url,
-        socket_connect_timeout=REDIS_TIMEOUT_SECONDS,
-        socket_timeout=REDIS_TIMEOUT_SECONDS,
+        socket_connect_timeout=REDIS_CONNECT_TIMEOUT_SECONDS,
+        socket_keepalive=True,
     )
     return Worker(
         functions=[func(estimate_meal), func(estimate_foods), func(notify_estimate_finished)],
