@@ -131,8 +131,10 @@ test.describe('photos', () => {
     await openMeal(page, 'Couldn’t estimate');
     await captureScreen(page, 'meal-photo-failed');
     await getButton(page, 'Back').click();
-    await snapMeal(page, 'avocado.jpg');
+    await snapMeal(page, 'broccoli.jpg', 'some pasta with broccoli');
     await openMeal(page, 'Needs review');
     await captureScreen(page, 'meal-photo-unsure');
+    await getButton(page, 'Back').click();
+    await captureScreen(page, 'today-photos');
   });
 });

@@ -96,15 +96,16 @@ export async function chooseMenuAction(page: Page, label: string): Promise<void>
 }
 
 /** From Capture. `fileName` is in backend/dev/photos. */
-export async function choosePhoto(page: Page, fileName: string): Promise<void> {
+async function choosePhoto(page: Page, fileName: string): Promise<void> {
   const fileChooser = page.waitForEvent('filechooser');
   await getButton(page, 'Choose a photo').click();
   await (await fileChooser).setFiles(path.join(PHOTO_DIRECTORY, fileName));
 }
 
 /** From Today. */
-export async function snapMeal(page: Page, fileName: string): Promise<void> {
+export async function snapMeal(page: Page, fileName: string, note?: string): Promise<void> {
   await getButton(page, 'Snap').click();
+  if (note) await getField(page, 'Note, like “fried in butter”').fill(note);
   await choosePhoto(page, fileName);
 }
 

@@ -19,6 +19,8 @@ import { KcalText } from './KcalText';
 import { formatSlotAndTime, getMealTitle } from './labels';
 import { MealThumbnail } from './MealThumbnail';
 
+/** With one line of each label, for a skeleton. */
+export const MEAL_ROW_HEIGHT = 76;
 const NARROW_THUMBNAIL_SIZE = 44;
 
 export function MealRow({ meal }: { meal: LocalMeal }) {

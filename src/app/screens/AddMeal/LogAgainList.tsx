@@ -1,15 +1,18 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useAccountStore } from '../../../store/accountStore';
 import type { MealPlacement } from '../../../store/mealActions';
 import { type LocalMeal, useMeals } from '../../../store/mealQueries';
+import { useIsOffline } from '../../../store/syncStore';
 import { useToday } from '../../../store/todayStore';
 import { shiftLocalDate } from '../../../utils/dates';
 import { sumNutrients } from '../../../utils/nutrients';
 import { selectRepeatableMeals } from '../../../utils/repeatableMeals';
-import { Card, Icon, SectionHeader, Text } from '../../components';
+import { Card, Icon, SectionHeader, Skeleton, Text } from '../../components';
 import { getMealTitle, MealThumbnail } from '../../components/meals';
 import { formatNutrients } from '../../components/meals/labels';
 import { logMealAgain } from '../../components/meals/logAgain';
+import { MEAL_ROW_HEIGHT } from '../../components/meals/MealRow';
 import { useReturnToMeals, useSubmission } from '../../components/meals/saving';
 import { createStyles, radii, sizes, spacing } from '../../styles/theme';
 
@@ -19,6 +22,8 @@ export function LogAgainList({ placement }: { placement: MealPlacement }) {
   const { t } = useTranslation();
   const today = useToday();
   const returnToMeals = useReturnToMeals();
+  const isOffline = useIsOffline();
+  const isDownloading = useAccountStore((state) => state.download !== 'complete') && !isOffline;
   const { submit } = useSubmission();
   const { data: history } = useMeals({
     from: shiftLocalDate(today, -HISTORY_DAY_COUNT),
@@ -36,7 +41,10 @@ export function LogAgainList({ placement }: { placement: MealPlacement }) {
   return (
     <>
       <SectionHeader title={t('meals.add.logAgain')} />
-      {meals.length === 0 && <Text color="textSecondary">{t('meals.add.logAgainEmpty')}</Text>}
+      {meals.length === 0 && isDownloading && <Skeleton height={MEAL_ROW_HEIGHT} />}
+      {meals.length === 0 && !isDownloading && (
+        <Text color="textSecondary">{t('meals.add.logAgainEmpty')}</Text>
+      )}
       {meals.map((meal) => (
         <LogAgainRow key={meal.id} meal={meal} onPress={() => submit(() => logAndClose(meal))} />
       ))}

@@ -18,9 +18,8 @@ import {
 } from '../../components';
 import { DayTotals, MealRow } from '../../components/meals';
 import { formatWeekdayAndDate } from '../../components/meals/labels';
+import { MEAL_ROW_HEIGHT } from '../../components/meals/MealRow';
 import { spacing } from '../../styles/theme';
-
-const ROW_HEIGHT = 76;
 
 export function TodayScreen() {
   const { t } = useTranslation();
@@ -53,7 +52,7 @@ export function TodayScreen() {
           action={{ label: t('common.actions.retry'), onPress: () => void refetch() }}
         />
       )}
-      {isLoading && <Skeleton height={ROW_HEIGHT} />}
+      {isLoading && <Skeleton height={MEAL_ROW_HEIGHT} />}
       {!isLoading && meals?.length === 0 && (
         <EmptyState
           icon="restaurant"
