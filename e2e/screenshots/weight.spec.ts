@@ -49,6 +49,7 @@ test('2,000 entries', async ({ page, device }) => {
   }
   await device.signIn(account);
   await openTab(page, 'Weight');
+  await expect(page.getByRole('img', { name: 'Weight chart' })).toBeVisible({ timeout: 90_000 });
   for (const range of ['Month', 'Year', 'All']) {
     await page.getByRole('radio', { name: range, exact: true }).click();
     await expect(page.getByRole('img', { name: 'Weight chart' })).toBeVisible();

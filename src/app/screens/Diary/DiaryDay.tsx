@@ -7,6 +7,7 @@ import type { LocalDate } from '../../../utils/dates';
 import { Button, EmptyState, SectionHeader, Skeleton } from '../../components';
 import { useIsHistoryComplete } from '../../components/HistoryDownloadNotice';
 import { DayTotals, formatDay, MealRow } from '../../components/meals';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { radii, spacing } from '../../styles/theme';
 import { getDailyAverage } from './average';
 import { AverageCard } from './AverageCard';
@@ -22,12 +23,22 @@ interface DiaryDayProps {
 export function DiaryDay({ meals, date, today, onSelect }: DiaryDayProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const hasLargeText = useHasLargeText();
   const isOffline = useIsOffline();
   const isHistoryComplete = useIsHistoryComplete();
   const dayMeals = meals.filter((meal) => meal.localDate === date);
   const average = isHistoryComplete ? getDailyAverage(meals, date, today) : null;
   if (dayMeals.length === 0 && !isHistoryComplete && !isOffline) return <DiaryDaySkeleton />;
 
+  const todayButton = date !== today && (
+    <Button
+      isCompact
+      variant="link"
+      label={t('diary.goToToday')}
+      onPress={() => onSelect(today)}
+      style={!hasLargeText && styles.todayButton}
+    />
+  );
   const addButton = (
     <Button
       variant="tonal"
@@ -40,20 +51,8 @@ export function DiaryDay({ meals, date, today, onSelect }: DiaryDayProps) {
   return (
     <>
       {dayMeals.length > 0 && <DayTotals meals={dayMeals} date={date} />}
-      <SectionHeader
-        title={formatDay(date, today)}
-        action={
-          date !== today && (
-            <Button
-              isCompact
-              variant="link"
-              label={t('diary.goToToday')}
-              onPress={() => onSelect(today)}
-              style={styles.todayButton}
-            />
-          )
-        }
-      />
+      <SectionHeader title={formatDay(date, today)} action={!hasLargeText && todayButton} />
+      {hasLargeText && todayButton}
       {dayMeals.map((meal) => (
         <MealRow key={meal.id} meal={meal} />
       ))}

@@ -1,23 +1,15 @@
-import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useToday } from '../../../store/todayStore';
-import { useWeights, type LocalWeight } from '../../../store/weightStore';
 
 import { formatShortDate, shiftLocalDate } from '../../../utils/dates';
 import { formatNumber, roundTo } from '../../../utils/numbers';
 import { Card, ChipGroup, IconTile, Notice, Skeleton, Text } from '../../components';
 import { useUnits } from '../../hooks/useUnits';
 import { spacing } from '../../styles/theme';
-import {
-  buildChartModel,
-  CHART_RANGES,
-  getDefaultRange,
-  getQueryRange,
-  type ChartModel,
-  type ChartRange,
-} from './chartModel';
+import { CHART_RANGES, type ChartModel } from './chartModel';
 import { formatWeightValue } from './formatWeight';
+import type { Chart } from './useChart';
 import { CHART_HEIGHT, WeightChart } from './WeightChart';
 
 /** The chart and the three lines of text above it. */
@@ -25,19 +17,10 @@ const CONTENT_HEIGHT = CHART_HEIGHT + 100;
 /** Below this window width, the full range labels do not fit on one line. */
 const NARROW_WIDTH = 360;
 
-/** `newestEntries` is not empty. */
-export function TrendCard({ newestEntries }: { newestEntries: LocalWeight[] }) {
+export function TrendCard({ chart }: { chart: Chart }) {
+  const { range, selectRange, model, isError } = chart;
   const { t } = useTranslation();
-  const today = useToday();
-  const unit = useUnits().weightUnit;
   const labelSet = useWindowDimensions().width < NARROW_WIDTH ? 'shortRanges' : 'ranges';
-  const [selectedRange, setSelectedRange] = useState<ChartRange | null>(null);
-  const range = selectedRange ?? getDefaultRange(newestEntries, today);
-  const { data: entries, isError } = useWeights(getQueryRange(range, today));
-  const model = useMemo(
-    () => entries && buildChartModel(entries, range, today, unit),
-    [entries, range, today, unit],
-  );
 
   return (
     <Card style={styles.card}>
@@ -66,7 +49,7 @@ export function TrendCard({ newestEntries }: { newestEntries: LocalWeight[] }) {
             label: t(`weight.chart.${labelSet}.${value}`),
           }))}
           value={range}
-          onChange={setSelectedRange}
+          onChange={selectRange}
         />
       </View>
     </Card>

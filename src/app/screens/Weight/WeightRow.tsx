@@ -9,6 +9,7 @@ import type { WeightUnit } from '../../../utils/units';
 import { Button, Divider, Icon, Text, Touchable } from '../../components';
 import { formatDay } from '../../components/meals';
 import { showSaveFailure } from '../../errorMessages';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { createStyles, radii, spacing } from '../../styles/theme';
 import { formatWeight } from './formatWeight';
 
@@ -27,6 +28,8 @@ export const WeightRow = memo(function WeightRow({ entry, unit, isFirst, isLast 
   const today = useToday();
   const isRejected = entry.rejectionCode !== null;
   const isWaiting = useIsOffline() && entry.hasUnsentChanges && !isRejected;
+  const hasLargeText = useHasLargeText();
+  const weightText = <Text variant="bodyStrong">{formatWeight(entry.weightKg, unit)}</Text>;
 
   return (
     <View style={[styles.container, isFirst && styles.first, isLast && styles.last]}>
@@ -40,6 +43,7 @@ export const WeightRow = memo(function WeightRow({ entry, unit, isFirst, isLast 
       >
         <View style={styles.labels}>
           <Text variant="bodyStrong">{formatDay(entry.date, today)}</Text>
+          {hasLargeText && weightText}
           {entry.note ? (
             <Text variant="caption" numberOfLines={2}>
               {entry.note}
@@ -47,7 +51,7 @@ export const WeightRow = memo(function WeightRow({ entry, unit, isFirst, isLast 
           ) : null}
           {isWaiting && <Text variant="caption">{t('weight.row.waiting')}</Text>}
         </View>
-        <Text variant="bodyStrong">{formatWeight(entry.weightKg, unit)}</Text>
+        {!hasLargeText && weightText}
         {isRejected ? (
           <Icon name="alert-circle-outline" size={16} color="error" />
         ) : (

@@ -25,6 +25,7 @@ import type { TabScreenProps } from '../../navigation/types';
 import { spacing } from '../../styles/theme';
 import { GuideOffer } from './GuideOffer';
 import { TrendCard } from './TrendCard';
+import { useChart } from './useChart';
 import { WeightRow } from './WeightRow';
 
 const FIRST_PAGE_SIZE = 30;
@@ -39,6 +40,7 @@ export function WeightScreen({ navigation, route }: TabScreenProps<'Weight'>) {
   const refreshProps = useRefreshProps(requestSync);
   const [limit, setLimit] = useState(FIRST_PAGE_SIZE);
   const { data: entries = [], isPending, isError, refetch } = useNewestWeights(limit);
+  const chart = useChart(entries);
   const listRef = useRef<FlatList<LocalWeight>>(null);
   useScrollToTop(listRef);
 
@@ -79,7 +81,7 @@ export function WeightScreen({ navigation, route }: TabScreenProps<'Weight'>) {
               onClose={() => navigation.setParams({ addedEntryId: undefined })}
             />
           )}
-          {isHistoryComplete && <TrendCard newestEntries={entries} />}
+          {isHistoryComplete && <TrendCard chart={chart} />}
           <SectionHeader title={t('weight.entries')} />
         </>
       )}
