@@ -29,7 +29,7 @@ import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import type { RootStackParamList, ScreenProps } from '../../navigation/types';
 import { spacing } from '../../styles/theme';
 import { AmountCard } from './AmountCard';
-import { type FoodDraft, resolveDraft } from './foodDraft';
+import { chooseAlternative, type FoodDraft, resolveDraft } from './foodDraft';
 import { NumbersCard } from './NumbersCard';
 
 export function EditFoodScreen({ route }: ScreenProps<'EditFood'>) {
@@ -128,7 +128,7 @@ function FoodForm({ meal, food }: { meal: Meal; food: Food }) {
               <Chip
                 key={name}
                 label={name}
-                onPress={() => submit(() => saveDraft({ ...draft, name }))}
+                onPress={() => submit(() => saveDraft(chooseAlternative(meal, food, draft, name)))}
               />
             ))}
           </ChipRow>

@@ -1,5 +1,12 @@
-import { buildFood } from '../../../testing/builders';
-import { changeUnit, getAmountText, resolveDraft, stepDraftAmount, typeAmount } from './foodDraft';
+import { buildFood, buildMeal } from '../../../testing/builders';
+import {
+  changeUnit,
+  chooseAlternative,
+  getAmountText,
+  resolveDraft,
+  stepDraftAmount,
+  typeAmount,
+} from './foodDraft';
 
 const rice = buildFood({
   name: 'Rice',
@@ -74,5 +81,28 @@ describe('changeUnit', () => {
   test('keeps a number that was just typed', () => {
     const draft = changeUnit(rice, typeAmount({}, '200'), 'g');
     expect(resolveDraft(rice, draft).update).toEqual({ amount: 200, unit: 'g' });
+  });
+});
+
+describe('chooseAlternative', () => {
+  const strawberries = buildFood({ name: 'Strawberry', amount: 8, unit: 'medium' });
+  const photoMeal = buildMeal({ source: 'photo', text: null });
+
+  test('replaces the count that a photo gave with a serving', () => {
+    const draft = chooseAlternative(photoMeal, strawberries, {}, 'Apple');
+    expect(resolveDraft(strawberries, draft).update).toEqual({
+      name: 'Apple',
+      amount: 1,
+      unit: 'serving',
+    });
+  });
+
+  test('keeps the count that a description stated', () => {
+    expect(chooseAlternative(buildMeal(), strawberries, {}, 'Plum')).toEqual({ name: 'Plum' });
+  });
+
+  test('keeps an amount that the user has typed', () => {
+    const draft = chooseAlternative(photoMeal, strawberries, { amountText: '2' }, 'Apple');
+    expect(draft).toEqual({ name: 'Apple', amountText: '2' });
   });
 });

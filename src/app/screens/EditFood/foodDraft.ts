@@ -1,8 +1,9 @@
 import { limits } from '../../../api/generated/limits';
-import type { Food, Schemas } from '../../../api/types';
+import type { Food, Meal, Schemas } from '../../../api/types';
 import { i18n } from '../../../i18n';
 import { projectFoodUpdate } from '../../../store/mealActions';
 import { formatNumberInput, parseNumber } from '../../../utils/numbers';
+import { findAlternativePortion } from '../../../utils/photoMeals';
 import { convertGramsToAmount, stepAmount } from '../../../utils/portions';
 import {
   type NutrientTexts,
@@ -67,6 +68,18 @@ export function resolveDraft(food: Food, draft: FoodDraft): ResolvedDraft {
     amountError,
     nutrientErrors,
   };
+}
+
+/** Keeps a portion that the user has set in this draft. */
+export function chooseAlternative(
+  meal: Meal,
+  food: Food,
+  draft: FoodDraft,
+  name: string,
+): FoodDraft {
+  const portion = findAlternativePortion(meal, food);
+  if (portion === null || draft.amountText !== undefined) return { ...draft, name };
+  return { ...draft, name, unit: portion.unit, amountText: formatAmount(portion.amount) };
 }
 
 export function typeAmount(draft: FoodDraft, amountText: string): FoodDraft {

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { Food, Meal } from '../../../api/types';
 import { updateFood } from '../../../store/mealActions';
+import { findAlternativePortion } from '../../../utils/photoMeals';
 import { Card, ChipGroup, Divider, Text } from '../../components';
 import { spacing } from '../../styles/theme';
 import { useEstimateRequest } from './useEstimateRequest';
@@ -23,7 +24,9 @@ export function ClosestFoods({ meal, estimatedFoods }: ClosestFoodsProps) {
   if (choices.length === 0) return null;
 
   function chooseName(food: Food, name: string): void {
-    if (name !== food.name) void requestEstimate(() => updateFood(meal.id, food.id, { name }));
+    if (name === food.name) return;
+    const update = { name, ...findAlternativePortion(meal, food) };
+    void requestEstimate(() => updateFood(meal.id, food.id, update));
   }
 
   return (

@@ -4,9 +4,9 @@ import { StyleSheet } from 'react-native';
 import { limits } from '../../../api/generated/limits';
 import type { Meal } from '../../../api/types';
 import { addFood } from '../../../store/mealActions';
+import { isEstimatedFromPhoto } from '../../../utils/photoMeals';
 import { Button, Chip, ChipRow, ListGroup, Notice } from '../../components';
 import { FoodRow } from '../../components/meals';
-import { isEstimatedFromPhoto } from './confidence';
 import { Section } from './Section';
 import { useEstimateRequest } from './useEstimateRequest';
 

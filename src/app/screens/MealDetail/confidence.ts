@@ -1,4 +1,5 @@
 import type { Food, Meal } from '../../../api/types';
+import { isEstimatedFromPhoto } from '../../../utils/photoMeals';
 
 /** The server's thresholds for Needs review. */
 const MIN_MEAL_CONFIDENCE = 0.6;
@@ -11,10 +12,6 @@ function isFoodUncertain(food: Food): boolean {
 
 function isMealUncertain(meal: Meal): boolean {
   return (meal.confidence ?? 1) < MIN_MEAL_CONFIDENCE || meal.foods.some(isFoodUncertain);
-}
-
-export function isEstimatedFromPhoto(meal: Meal): boolean {
-  return meal.source === 'photo' && (meal.text === null || meal.failureCode !== null);
 }
 
 /** The foods of an unreviewed photo for which to ask "Which is closest?". */
