@@ -99,6 +99,7 @@ test('settings', async ({ page, device }) => {
   await page.addInitScript(() => localStorage.setItem('dev.notificationPermission', 'denied'));
   await device.signUp();
   await openSettings(page);
+  await page.getByText('kcal a day').waitFor();
   await captureScreen(page, 'settings');
   await pressButton(page, /^Handle/);
   await captureScreen(page, 'settings-handle');

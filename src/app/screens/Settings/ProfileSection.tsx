@@ -10,7 +10,8 @@ export function ProfileSection() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { handle } = useProfile();
-  const calorieGuide = useAccountStore((account) => account.guides[0]?.calorieGuide);
+  // Undefined until the first download reaches the guide.
+  const guide = useAccountStore((account) => account.guides[0]);
   const [isEditingHandle, setIsEditingHandle] = useState(false);
 
   return (
@@ -27,9 +28,10 @@ export function ProfileSection() {
           icon="flame"
           title={t('settings.guide.title')}
           subtitle={
-            calorieGuide
-              ? t('settings.guide.on', { kcal: formatNumber(calorieGuide) })
-              : t('settings.guide.off')
+            guide &&
+            (guide.calorieGuide
+              ? t('settings.guide.on', { kcal: formatNumber(guide.calorieGuide) })
+              : t('settings.guide.off'))
           }
           onPress={() => navigation.navigate('Guides')}
         />
