@@ -21,7 +21,6 @@ import { MealThumbnail } from './MealThumbnail';
 
 /** With one line of each label, for a skeleton. */
 export const MEAL_ROW_HEIGHT = 76;
-const NARROW_THUMBNAIL_SIZE = 44;
 
 export function MealRow({ meal }: { meal: LocalMeal }) {
   const { t } = useTranslation();
@@ -38,7 +37,7 @@ export function MealRow({ meal }: { meal: LocalMeal }) {
         onPress={() => navigation.navigate('MealDetail', { mealId: meal.id })}
         style={[styles.row, isNarrow && styles.narrowRow]}
       >
-        <MealThumbnail meal={meal} size={isNarrow ? NARROW_THUMBNAIL_SIZE : undefined} />
+        <MealThumbnail meal={meal} />
         <View style={styles.labels}>
           <Text variant="bodyStrong" numberOfLines={isNarrow || hasLargeText ? 3 : 2}>
             {title}

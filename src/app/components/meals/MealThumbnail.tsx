@@ -1,6 +1,7 @@
 import { Image } from 'expo-image';
 import { StyleSheet, View } from 'react-native';
 import { usePhotoSource } from '../../../store/mealQueries';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { radii } from '../../styles/theme';
 import type { IconName } from '../Icon';
 import { IconTile } from '../IconTile';
@@ -36,11 +37,12 @@ interface MealThumbnailProps {
 }
 
 /** The icon stays behind the photo, so that it shows while the photo is loading or unavailable. */
-export function MealThumbnail({ meal, size = 56, cachePolicy }: MealThumbnailProps) {
+export function MealThumbnail({ meal, size, cachePolicy }: MealThumbnailProps) {
+  const defaultSize = useIsNarrow() ? 44 : 56;
   const source = usePhotoSource(meal.photoKey, 'thumbnail');
   return (
     <View aria-hidden>
-      <IconTile icon={chooseIcon(meal.name ?? meal.text ?? '')} size={size} />
+      <IconTile icon={chooseIcon(meal.name ?? meal.text ?? '')} size={size ?? defaultSize} />
       {source && (
         <Image
           testID="meal-thumbnail"

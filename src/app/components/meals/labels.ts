@@ -1,5 +1,4 @@
 import { format } from 'date-fns';
-import { getCalendars } from 'expo-localization';
 import type { Meal, Nutrients } from '../../../api/types';
 import { i18n } from '../../../i18n';
 import {
@@ -9,7 +8,7 @@ import {
   shiftLocalDate,
 } from '../../../utils/dates';
 import { formatNumber } from '../../../utils/numbers';
-import { formatWallClockTime } from '../../../utils/wallClock';
+import { checkUses24HourClock, formatWallClockTime } from '../../../utils/wallClock';
 
 export function getMealTitle(meal: Pick<Meal, 'name' | 'text'>): string {
   return meal.name ?? meal.text ?? i18n.t('meals.photoMeal');
@@ -23,8 +22,7 @@ export function joinLabels(first: string, second: string): string {
 export function formatSlotAndTime({ slot, localTime }: Pick<Meal, 'slot' | 'localTime'>): string {
   const slotLabel = i18n.t(`common.slots.${slot}`);
   if (localTime === null) return slotLabel;
-  const uses24HourClock = getCalendars()[0].uses24hourClock ?? false;
-  return joinLabels(slotLabel, formatWallClockTime(localTime, uses24HourClock));
+  return joinLabels(slotLabel, formatWallClockTime(localTime, checkUses24HourClock()));
 }
 
 /** "Today", "Yesterday" or "Friday, Jan 8". */
