@@ -1,0 +1,1 @@
+"""Training tool for the photo model. See docs/photo-model.md."""
