@@ -29,8 +29,8 @@ import { useChart } from './useChart';
 import { WeightRow } from './WeightRow';
 
 const FIRST_PAGE_SIZE = 30;
-/** The rows that fit below the chart on a tall phone. */
-const INITIAL_ROW_COUNT = 5;
+/** The rows that fit below the chart on a 390×844 screen. */
+const INITIAL_ROW_COUNT = 6;
 
 export function WeightScreen({ navigation, route }: TabScreenProps<'Weight'>) {
   const { t } = useTranslation();
