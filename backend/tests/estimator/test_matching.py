@@ -115,7 +115,16 @@ def test_usda_food_has_a_plain_name_and_household_portions():
 
 @pytest.mark.parametrize(
     "description",
-    ["", "asdfgh qwerty", "went for a run", "I walked the dog", "12345", "no eggs", "🚗", "lunch"],
+    [
+        "",
+        "asdfgh qwerty",
+        "went for a run",
+        "I walked the dog",
+        "table 12",
+        "no eggs",
+        "🚗",
+        "lunch",
+    ],
 )
 def test_text_without_food_is_an_error(description):
     with pytest.raises(NoFoodFoundError):

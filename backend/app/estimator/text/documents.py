@@ -142,7 +142,8 @@ def _weigh_segment(segment: str, base_penalty: float) -> dict[str, float]:
     share = 0.5 if " or " in segment or "/" in segment else 1
     penalties = {}
     for term in _analyze_segment(segment)[0]:
-        if term in _NEUTRAL_STEMS or term.startswith("no_"):
+        is_head_noun = base_penalty == HEAD_PENALTY and term not in MODIFIER_STEMS
+        if term.startswith("no_") or (term in _NEUTRAL_STEMS and not is_head_noun):
             penalties[term] = NEUTRAL_PENALTY
         elif term in STRONG_STEMS:
             penalties[term] = STRONG_MODIFIER_PENALTY * share

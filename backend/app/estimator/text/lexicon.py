@@ -93,14 +93,18 @@ def _count_spelling_targets(names: Sequence[str]) -> Counter[str]:
 
 
 def _find_protected_names(names: Sequence[str]) -> Iterator[tuple[str, ...]]:
-    no_names = PhraseTable[bool]({})
     for name in names:
-        if " " not in name and name.isalpha():
-            continue
-        tokens = classify_words(replace_synonyms(split_words(name)), no_names)
-        kinds = [token.kind for token in tokens]
+        stems = stem_name(name)
+        words = name.split()
+        kinds = [kind for word in words for kind in _classify_alone(word)]
         is_plain = set(kinds) <= {Kind.NOUN, Kind.MODIFIER} and kinds[-1] is Kind.NOUN
-        is_quantified = kinds[0] is Kind.UNIT and "of" in (token.text for token in tokens)
-        is_negated = any(token.text == "not" for token in tokens[1:])
-        if len(tokens) > 1 and not (is_plain or is_quantified or is_negated):
-            yield stem_name(name)
+        is_quantified = kinds[0] is Kind.UNIT and "of" in words  # "cup of tea"
+        is_negated = not {"no", "without"}.isdisjoint(words[1:])
+        if len(stems) > 1 and not (is_plain or is_quantified or is_negated):
+            yield stems
+
+
+@cache
+def _classify_alone(word: str) -> tuple[Kind, ...]:
+    tokens = classify_words(replace_synonyms(split_words(word)), PhraseTable[bool]({}))
+    return tuple(token.kind for token in tokens)

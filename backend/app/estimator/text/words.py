@@ -91,7 +91,9 @@ class PhraseTable(Generic[Value]):
 
     def find(self, stems: Sequence[str], start: int) -> tuple[int, Value] | None:
         """Return the length and value of the longest phrase that begins at `stems[start]`."""
-        max_length = min(self._max_lengths.get(stems[start], 0), len(stems) - start)
+        if stems[start] not in self._max_lengths:
+            return None
+        max_length = min(self._max_lengths[stems[start]], len(stems) - start)
         for length in range(max_length, 0, -1):
             key = tuple(stems[start : start + length])
             if key in self._values:
@@ -136,9 +138,17 @@ def replace_synonyms(words: Sequence[Word]) -> list[Word]:
 
 @lru_cache(maxsize=8192)
 def stem_name(name: str) -> tuple[str, ...]:
-    """Return the stems of a food name, with "&" spelled out."""
-    words = replace_synonyms(split_words(name))
-    return tuple(stem_word("and" if word.text in ("&", "n") else word.text) for word in words)
+    """Return the stems of a food name, as they are in a description, with "&" spelled out."""
+    stems = [stem for part in name.split() for stem in _stem_part(part)]
+    replaced: list[str] = []
+    for start, _, replacement in _SYNONYMS.scan(stems):
+        replaced += map(stem_word, replacement.split()) if replacement else stems[start : start + 1]
+    return tuple("and" if stem in ("&", "n") else stem for stem in replaced)
+
+
+@lru_cache(maxsize=16_384)
+def _stem_part(text: str) -> tuple[str, ...]:
+    return tuple(stem_word(word.text) for word in split_words(text))
 
 
 def stem_words(words: frozenset[str]) -> frozenset[str]:
