@@ -92,7 +92,12 @@ export function CaptureScreen({ navigation, route }: ScreenProps<'Capture'>) {
         }
       >
         <Viewfinder>
-          <Image source={pendingPhotoUri} alt={t('meals.capture.preview')} style={styles.fill} />
+          <Image
+            source={pendingPhotoUri}
+            accessible
+            accessibilityLabel={t('meals.capture.preview')}
+            style={styles.fill}
+          />
         </Viewfinder>
       </Screen>
     );

@@ -21,16 +21,25 @@ export function PhotoBanner({ photoKey, cachePolicy, children }: PhotoBannerProp
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
   const { height } = useWindowDimensions();
+  const thumbnailSource = usePhotoSource(photoKey, 'thumbnail');
   const source = usePhotoSource(photoKey, 'full');
   return (
     <View style={[styles.banner, { paddingTop: top, height: top + height * WINDOW_HEIGHT_SHARE }]}>
       <View style={styles.placeholder}>
         <Icon name="image-outline" size={40} color="textSecondary" />
       </View>
+      {/* The list has cached the thumbnail, so it shows at once, and offline. */}
+      <Image
+        source={thumbnailSource}
+        cachePolicy={cachePolicy}
+        alt=""
+        style={StyleSheet.absoluteFill}
+      />
       <Image
         source={source}
         cachePolicy={cachePolicy}
-        alt={t('meals.detail.photo')}
+        accessible
+        accessibilityLabel={t('meals.detail.photo')}
         transition={200}
         style={StyleSheet.absoluteFill}
       />
