@@ -114,7 +114,8 @@ function setPortionFactor(meal: Meal, portionFactor: number): Meal {
     ...scaleFood(food, factor),
     amount: food.amount * factor,
   }));
-  return { ...replaceFoods(meal, foods), status: meal.status, portionFactor };
+  const { status, failureCode } = meal;
+  return { ...replaceFoods(meal, foods), status, failureCode, portionFactor };
 }
 
 function describeMeal(meal: Meal, text: string): Meal {
