@@ -19,7 +19,12 @@ try {
   const platformOptions = PLATFORMS.flatMap((platform) => ['--platform', platform]);
   execFileSync('npx', ['expo', 'export', ...options, ...platformOptions], {
     stdio: ['ignore', 'ignore', 'inherit'],
-    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+    env: {
+      ...process.env,
+      EXPO_OFFLINE: '1',
+      EXPO_NO_TELEMETRY: '1',
+      EXPO_PUBLIC_API_URL: 'https://api.example.com',
+    },
   });
   for (const platform of PLATFORMS) {
     const sources = listBundledSources(platform);
