@@ -12,6 +12,7 @@ import { loadPreferences } from '../store/preferencesStore';
 import { queryClient } from '../store/queries';
 import { startStores } from '../store/startup';
 import { ConfirmDialog } from './components/ConfirmDialog';
+import { OverlayBackground } from './components/overlays';
 import { Snackbar } from './components/Snackbar';
 import { useAccountEffects } from './hooks/useAccountEffects';
 import { navigationRef } from './navigation/navigationRef';
@@ -72,17 +73,19 @@ export function App({ services }: { services: Services }) {
         <KeyboardProvider>
           <QueryClientProvider client={queryClient}>
             <ThemeProvider>
-              <ErrorBoundary
-                fallbackRender={({ resetErrorBoundary }) => (
-                  <FailureScreen kind="renderError" onRetry={resetErrorBoundary} />
-                )}
-              >
-                {status === 'ready' ? (
-                  <Navigation />
-                ) : (
-                  <FailureScreen kind="startupError" onRetry={() => setStatus('starting')} />
-                )}
-              </ErrorBoundary>
+              <OverlayBackground>
+                <ErrorBoundary
+                  fallbackRender={({ resetErrorBoundary }) => (
+                    <FailureScreen kind="renderError" onRetry={resetErrorBoundary} />
+                  )}
+                >
+                  {status === 'ready' ? (
+                    <Navigation />
+                  ) : (
+                    <FailureScreen kind="startupError" onRetry={() => setStatus('starting')} />
+                  )}
+                </ErrorBoundary>
+              </OverlayBackground>
               <Snackbar />
               <ConfirmDialog />
             </ThemeProvider>

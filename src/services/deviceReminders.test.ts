@@ -3,6 +3,7 @@ import { createDeviceReminders } from './deviceReminders';
 
 jest.mock('expo-notifications', () => ({
   SchedulableTriggerInputTypes: { DAILY: 'daily' },
+  getPermissionsAsync: jest.fn(),
   scheduleNotificationAsync: jest.fn(),
   cancelScheduledNotificationAsync: jest.fn(),
   addNotificationResponseReceivedListener: jest.fn(() => ({ remove: jest.fn() })),
@@ -27,6 +28,18 @@ test('a reminder uses a daily wall-clock trigger, which daylight saving does not
   expect(notifications.scheduleNotificationAsync.mock.calls).toMatchObject([
     [{ identifier: 'reminder-lunch', trigger: { type: 'daily', hour: 12, minute: 0 } }],
   ]);
+});
+
+test.each([
+  [true, 'undetermined'],
+  [false, 'denied'],
+])('a missing permission with canAskAgain %s is %s', async (canAskAgain, expectedPermission) => {
+  const response = { status: 'denied', granted: false, canAskAgain };
+  notifications.getPermissionsAsync.mockResolvedValue(
+    response as Notifications.NotificationPermissionsStatus,
+  );
+
+  expect(await createDeviceReminders().getPermission()).toBe(expectedPermission);
 });
 
 test('the slots without a reminder are cancelled', async () => {

@@ -4,6 +4,7 @@ import { i18n } from '../i18n';
 import { parseWallClockTime } from '../utils/wallClock';
 import {
   REMINDER_SLOTS,
+  type ReminderPermission,
   type ReminderScheduler,
   type ReminderSlot,
   type ScheduledReminder,
@@ -23,6 +24,15 @@ async function createChannel(): Promise<void> {
   });
 }
 
+/** Not `status`: Android 13 and later report `denied` there before the first prompt. */
+function convertToPermission({
+  granted,
+  canAskAgain,
+}: Notifications.NotificationPermissionsStatus): ReminderPermission {
+  if (granted) return 'granted';
+  return canAskAgain ? 'undetermined' : 'denied';
+}
+
 async function scheduleReminder({ slot, time }: ScheduledReminder): Promise<void> {
   const { hours, minutes } = parseWallClockTime(time);
   await createChannel();
@@ -32,6 +42,8 @@ async function scheduleReminder({ slot, time }: ScheduledReminder): Promise<void
     content: {
       title: i18n.t(`settings.reminders.notificationTitle.${slot}`),
       body: i18n.t('settings.reminders.notificationBody'),
+      // Without a sound, iOS does not vibrate either.
+      sound: true,
     },
     // A daily trigger follows the wall clock across daylight saving changes; an interval does not.
     trigger: {
@@ -46,12 +58,12 @@ async function scheduleReminder({ slot, time }: ScheduledReminder): Promise<void
 export function createDeviceReminders(): ReminderScheduler {
   return {
     async getPermission() {
-      return (await Notifications.getPermissionsAsync()).status;
+      return convertToPermission(await Notifications.getPermissionsAsync());
     },
     async requestPermission() {
       // Android 13 and later show the permission prompt only once a channel exists.
       await createChannel();
-      return (await Notifications.requestPermissionsAsync()).status;
+      return convertToPermission(await Notifications.requestPermissionsAsync());
     },
     async replaceAll(reminders) {
       await Promise.all(

@@ -1,8 +1,9 @@
 import { focusManager } from '@tanstack/react-query';
 import { Image } from 'expo-image';
-import { addNetworkStateListener } from 'expo-network';
+import { addNetworkStateListener, type NetworkState } from 'expo-network';
 import { openDatabaseAsync } from 'expo-sqlite';
 import { AppState } from 'react-native';
+import { shallow } from 'zustand/shallow';
 import { registerServices } from '../services/registry';
 import type { Services } from '../services/types';
 import { restoreSession, resumeSession, useSessionStore } from './sessionStore';
@@ -20,7 +21,12 @@ export async function startStores(services: Services): Promise<void> {
     refreshToday();
     void resumeSession();
   });
-  addNetworkStateListener(() => void resumeSession());
+  // Android repeats the event for each change of signal strength, and resuming reconnects.
+  let previousNetwork: NetworkState | undefined;
+  addNetworkStateListener((network) => {
+    if (!shallow(network, previousNetwork)) void resumeSession();
+    previousNetwork = network;
+  });
   useSessionStore.subscribe((session, previousSession) => {
     if (previousSession.phase === 'signedIn' && session.phase === 'signedOut') {
       void Image.clearMemoryCache();

@@ -25,7 +25,7 @@ export type Transport = (request: ApiRequest) => Promise<ApiResponse>;
 
 export type App = ReturnType<typeof requireAppModules>;
 
-const DENIED_PUSH: Services['push'] = {
+export const DENIED_PUSH: Services['push'] = {
   register: async () => null,
   getRegistration: async () => null,
   onReceive: () => () => undefined,
@@ -103,7 +103,7 @@ function bindToProcess<Target extends object>(target: Target, signal: AbortSigna
 }
 
 /** Events only prompt `requestSync`, which tests call directly. */
-class SilentWebSocket {
+export class SilentWebSocket {
   close(): void {}
 }
 
@@ -141,7 +141,7 @@ function requireAppModules() {
   };
 }
 
-async function sendThroughTransport(
+export async function sendThroughTransport(
   transport: Transport,
   config: InternalAxiosRequestConfig,
 ): Promise<AxiosResponse> {

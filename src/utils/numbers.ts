@@ -54,9 +54,15 @@ export function roundTo(value: number, fractionDigits: number): number {
   return Math.round(value * scale) / scale;
 }
 
+/** Hermes builds a native formatter for each `toLocaleString` call, so these are reused. */
+const formatsByDigitCount: Intl.NumberFormat[] = [];
+
 /** Formats for display in the device's locale: "1,820", or "60.5" with one fraction digit. */
 export function formatNumber(value: number, maximumFractionDigits = 0): string {
-  return value.toLocaleString(undefined, { maximumFractionDigits });
+  const format = (formatsByDigitCount[maximumFractionDigits] ??= new Intl.NumberFormat(undefined, {
+    maximumFractionDigits,
+  }));
+  return format.format(value);
 }
 
 /** Formats the initial text of a number field, without grouping; `parseNumber` reverses it. */

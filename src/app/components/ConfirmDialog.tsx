@@ -4,6 +4,7 @@ import { Dialog, Portal } from 'react-native-paper';
 import { create } from 'zustand';
 import { radii, spacing } from '../styles/theme';
 import { Button } from './Button';
+import { useMaxOverlayHeight, useOverlay } from './overlays';
 import { Text } from './Text';
 
 interface Confirmation {
@@ -38,10 +39,16 @@ export function requestConfirmation(confirmation: Confirmation): Promise<boolean
 export function ConfirmDialog() {
   const { t } = useTranslation();
   const pending = useConfirmationStore((state) => state.pending);
+  const maxHeight = useMaxOverlayHeight() - 2 * spacing.xxl;
+  useOverlay(pending !== null);
   if (!pending) return null;
   return (
     <Portal>
-      <Dialog visible onDismiss={() => settleConfirmation(false)} style={styles.dialog}>
+      <Dialog
+        visible
+        onDismiss={() => settleConfirmation(false)}
+        style={[styles.dialog, { maxHeight }]}
+      >
         <ScrollView
           role="alertdialog"
           aria-label={pending.title}
@@ -70,7 +77,7 @@ export function ConfirmDialog() {
 }
 
 const styles = StyleSheet.create({
-  dialog: { maxHeight: '90%', borderRadius: radii.hero },
+  dialog: { borderRadius: radii.hero },
   content: { gap: spacing.sm, paddingHorizontal: spacing.xl, paddingBottom: spacing.md },
   actions: { gap: spacing.xs, marginTop: spacing.md },
 });

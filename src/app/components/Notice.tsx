@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { createStyles, radii, spacing } from '../styles/theme';
 import { Button } from './Button';
 import { Icon, type IconName } from './Icon';
@@ -19,10 +20,12 @@ interface NoticeProps {
 
 export function Notice({ message, tone = 'info', icon, action }: NoticeProps) {
   const styles = useStyles();
+  const isError = tone === 'error';
+  useAnnouncement(isError ? message : null);
   return (
     <View
-      role={tone === 'error' ? 'alert' : 'status'}
-      aria-live="polite"
+      role={isError ? 'alert' : 'status'}
+      aria-live={isError ? undefined : 'polite'}
       style={[styles.notice, styles[tone]]}
     >
       <Icon name={icon ?? TONES[tone].icon} color={TONES[tone].color} />

@@ -1,14 +1,15 @@
-import type { PropsWithChildren } from 'react';
+import { type PropsWithChildren, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { Keyboard, ScrollView, TextInput, View } from 'react-native';
 import { useReanimatedKeyboardAnimation } from 'react-native-keyboard-controller';
 import { Modal, Portal } from 'react-native-paper';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { createStyles, radii, spacing } from '../styles/theme';
+import { createStyles, radii, sizes, spacing } from '../styles/theme';
 import type { IconName } from './Icon';
 import { IconButton } from './IconButton';
 import { ListGroup, ListRow } from './ListRow';
+import { useMaxOverlayHeight, useOverlay } from './overlays';
 import { screenContentStyle } from './Screen';
 import { Text } from './Text';
 
@@ -27,10 +28,36 @@ function KeyboardSpacer() {
   return <Animated.View style={heightStyle} />;
 }
 
+/** The keyboard shrinks this view, and iOS does not then scroll to the focused field. */
+function SheetContent({ children }: PropsWithChildren) {
+  const scrollView = useRef<ScrollView>(null);
+  const content = useRef<View>(null);
+
+  useEffect(() => {
+    const subscription = Keyboard.addListener('keyboardDidShow', () => {
+      if (!content.current) return;
+      TextInput.State.currentlyFocusedInput()?.measureLayout(content.current, (_left, top) =>
+        scrollView.current?.scrollTo({ y: Math.max(0, top - sizes.button) }),
+      );
+    });
+    return () => subscription.remove();
+  }, []);
+
+  return (
+    <ScrollView ref={scrollView} keyboardShouldPersistTaps="handled">
+      <View ref={content} style={screenContentStyle}>
+        {children}
+      </View>
+    </ScrollView>
+  );
+}
+
 /** A bottom sheet. `children` render in a portal, outside the navigation context, while it is open. */
 export function Sheet({ isVisible, onDismiss, title, children }: PropsWithChildren<SheetProps>) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const maxHeight = useMaxOverlayHeight();
+  useOverlay(isVisible);
   return (
     <Portal>
       <Modal
@@ -38,21 +65,15 @@ export function Sheet({ isVisible, onDismiss, title, children }: PropsWithChildr
         onDismiss={onDismiss}
         overlayAccessibilityLabel={t('common.actions.cancel')}
         style={styles.wrapper}
-        contentContainerStyle={styles.container}
       >
-        <View role="dialog" aria-label={title} style={styles.sheet}>
+        <View role="dialog" aria-label={title} style={[styles.sheet, { maxHeight }]}>
           <View style={styles.header}>
             <Text role="heading" variant="heading" numberOfLines={2} style={styles.title}>
               {title}
             </Text>
             <IconButton icon="close" label={t('common.actions.close')} onPress={onDismiss} />
           </View>
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={screenContentStyle}
-          >
-            {children}
-          </ScrollView>
+          <SheetContent>{children}</SheetContent>
           <KeyboardSpacer />
         </View>
       </Modal>
@@ -94,9 +115,7 @@ export function ActionSheet({ actions, ...sheetProps }: SheetProps & { actions: 
 
 const useStyles = createStyles(({ colors }) => ({
   wrapper: { justifyContent: 'flex-end', marginBottom: 0 },
-  container: { maxHeight: '96%' },
   sheet: {
-    flexShrink: 1,
     borderTopWidth: 1,
     borderColor: colors.divider,
     borderTopLeftRadius: radii.hero,

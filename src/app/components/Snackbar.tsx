@@ -1,4 +1,5 @@
-import { StyleSheet } from 'react-native';
+import { AccessibilityInfo, Platform, StyleSheet } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { Snackbar as PaperSnackbar } from 'react-native-paper';
 import { create } from 'zustand';
 import { i18n } from '../../i18n';
@@ -28,6 +29,8 @@ const useSnackbarStore = create<SnackbarState>(() => ({
 }));
 
 export function showSnackbar(message: string, action?: SnackbarAction): void {
+  // Paper's live region serves Android only.
+  if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(message);
   useSnackbarStore.setState(({ messageCount }) => ({
     messageCount: messageCount + 1,
     isVisible: true,
@@ -44,21 +47,23 @@ function hideSnackbar(): void {
   useSnackbarStore.setState({ isVisible: false });
 }
 
-/** Mounted once, at the root. It clears the tab bar and a screen's footer button. */
+/** Mounted once, at the root. It clears the keyboard, the tab bar and a screen's footer button. */
 export function Snackbar() {
   const { messageCount, isVisible, message, action } = useSnackbarStore();
   return (
-    <PaperSnackbar
-      key={messageCount}
-      visible={isVisible}
-      action={action}
-      duration={action ? ACTION_DURATION_MS : MESSAGE_DURATION_MS}
-      onDismiss={hideSnackbar}
-      wrapperStyle={styles.wrapper}
-      style={styles.snackbar}
-    >
-      <Text color="onInverse">{message}</Text>
-    </PaperSnackbar>
+    <KeyboardStickyView pointerEvents="box-none" style={StyleSheet.absoluteFill}>
+      <PaperSnackbar
+        key={messageCount}
+        visible={isVisible}
+        action={action}
+        duration={action ? ACTION_DURATION_MS : MESSAGE_DURATION_MS}
+        onDismiss={hideSnackbar}
+        wrapperStyle={styles.wrapper}
+        style={styles.snackbar}
+      >
+        <Text color="onInverse">{message}</Text>
+      </PaperSnackbar>
+    </KeyboardStickyView>
   );
 }
 

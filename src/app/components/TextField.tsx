@@ -7,6 +7,7 @@ import {
   View,
   type ViewStyle,
 } from 'react-native';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { createStyles, fonts, radii, spacing, useTheme } from '../styles/theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -110,9 +111,10 @@ export function NumberField(props: TextFieldProps) {
 
 export function FieldMessage({ error, hint }: Pick<TextFieldProps, 'error' | 'hint'>) {
   const styles = useStyles();
+  useAnnouncement(error);
   if (error) {
     return (
-      <Text role="alert" aria-live="polite" variant="caption" color="error" style={styles.message}>
+      <Text role="alert" variant="caption" color="error" style={styles.message}>
         {error}
       </Text>
     );

@@ -1,4 +1,5 @@
 import {
+  Platform,
   Pressable,
   type PressableProps,
   type StyleProp,
@@ -11,10 +12,11 @@ export interface TouchableProps extends Omit<PressableProps, 'style'> {
 }
 
 /** A `Pressable` with the app's pressed state and, by default, the button role. */
-export function Touchable({ style, ...props }: TouchableProps) {
+export function Touchable({ role = 'button', style, ...props }: TouchableProps) {
   return (
     <Pressable
-      role="button"
+      // iOS has no trait for `tab`, so VoiceOver would present one as plain text.
+      role={role === 'tab' && Platform.OS === 'ios' ? 'button' : role}
       style={({ pressed }) => [style, pressed && styles.pressed]}
       {...props}
     />

@@ -99,11 +99,13 @@ const useStyles = createStyles(({ colors }) => ({
     paddingBottom: spacing.md,
   },
   placement: {
+    // Above the title, which overlaps this touch target.
+    zIndex: 1,
     alignSelf: 'flex-start',
     minHeight: sizes.touchTarget,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,
   },
-  title: { marginTop: -14, pointerEvents: 'none' },
+  title: { marginTop: -14 },
 }));

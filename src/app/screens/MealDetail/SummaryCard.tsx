@@ -34,7 +34,8 @@ export function SummaryCard({ meal }: { meal: Meal }) {
         </Text>
         <View style={styles.kcalRow}>
           <Text testID="meal-kcal" variant="number">
-            {formatNumber(totals.kcal)}
+            {/* Phones clip text to its box; the space makes room for the italic overhang. */}
+            {formatNumber(totals.kcal)}{' '}
           </Text>
           <Text variant="caption">
             {meal.kcalLow === null || meal.kcalHigh === null
@@ -89,7 +90,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'baseline',
-    columnGap: spacing.sm,
+    columnGap: 2,
     marginBottom: -spacing.xs,
   },
   footnote: { flexDirection: 'row', gap: 6 },

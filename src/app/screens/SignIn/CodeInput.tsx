@@ -29,7 +29,9 @@ export function CodeInput({ code, onChange, isInvalid }: CodeInputProps) {
               isFocused && index === code.length && styles.focused,
             ]}
           >
-            <Text variant="headline">{code[index]}</Text>
+            <Text variant="headline" align="center">
+              {code[index]}
+            </Text>
           </View>
         ))}
       </View>
@@ -55,7 +57,6 @@ const useStyles = createStyles(({ colors, shadows }) => ({
   box: {
     flex: 1,
     minHeight: 62,
-    alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.thumbnail,
     borderWidth: 2,
