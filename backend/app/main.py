@@ -21,7 +21,7 @@ API_VERSION = "1.0.0"
 
 def create_app(settings: Settings, integrations: Integrations) -> FastAPI:
     @asynccontextmanager
-    async def hold_runtime(app: FastAPI) -> AsyncIterator[None]:
+    async def manage_lifespan(app: FastAPI) -> AsyncIterator[None]:
         async with open_runtime(settings, integrations) as runtime:
             app.state.runtime = runtime
             relay_task = asyncio.create_task(runtime.events.relay_forever())
@@ -30,7 +30,7 @@ def create_app(settings: Settings, integrations: Integrations) -> FastAPI:
             while relay_task.cancel():
                 await asyncio.wait([relay_task], timeout=1)
 
-    app = FastAPI(title=API_TITLE, version=API_VERSION, lifespan=hold_runtime, openapi_url=None)
+    app = FastAPI(title=API_TITLE, version=API_VERSION, lifespan=manage_lifespan, openapi_url=None)
     app.include_router(api_router)
     app.mount("/static", StaticFiles(packages=[("app", "static")]))
     add_error_handlers(app)

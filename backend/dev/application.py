@@ -1,4 +1,4 @@
-"""The production application with stand-ins and the development routes."""
+"""The production application with fake integrations and the development routes."""
 
 from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware

@@ -13,7 +13,8 @@ from app.models.circle import Emoji, FriendshipStatus
 from app.models.meal import MealSlot
 from app.runtime import Runtime
 from app.services.changes import begin_change
-from app.services.photos import attach_photo, upload_photo
+from app.services.photo_uploads import upload_photo
+from app.services.photos import attach_photo
 from dev.accounts import AccountOptions, create_account
 from dev.history import add_history, create_ready_meal
 

@@ -52,7 +52,7 @@ async def find_database_url() -> URL:
     configured_url = os.environ.get("DATABASE_URL")
     causes = []
     for candidate in [configured_url] if configured_url else LOCAL_DATABASE_URLS:
-        url = make_url(candidate)
+        url = make_url(candidate).set(drivername="postgresql")
         try:
             await (await _connect_to_server(url)).close()
         except (OSError, asyncpg.PostgresError) as error:
@@ -119,7 +119,7 @@ def create_alembic_config(settings: Settings) -> Config:
 
 
 async def _connect_to_server(url: URL) -> asyncpg.Connection:
-    server_url = url.set(drivername="postgresql", database="postgres")
+    server_url = url.set(database="postgres")
     return await asyncpg.connect(
         server_url.render_as_string(hide_password=False), timeout=CONNECT_TIMEOUT_SECONDS
     )

@@ -1,4 +1,4 @@
-"""A stand-in for APNs and FCM. Its counterpart in the app is dev/fakes/push.ts."""
+"""A fake of APNs and FCM. Its counterpart in the app is dev/fakes/push.ts."""
 
 import asyncio
 import json

@@ -1,4 +1,4 @@
-"""A stand-in for both app stores. Its counterpart in the app is dev/fakes/billing.ts."""
+"""A fake of both app stores. Its counterpart in the app is dev/fakes/billing.ts."""
 
 from datetime import datetime
 from uuid import UUID

@@ -50,6 +50,16 @@ def test_production_refuses_an_insecure_setting(monkeypatch, name, value):
         ProductionSettings()
 
 
+@pytest.mark.parametrize(
+    ("name", "value"), [("SIGN_IN_REQUESTS_PER_IP", "100"), ("MAIL_SENDER", "Forkful")]
+)
+def test_setting_that_would_break_sign_in_fails_at_startup(monkeypatch, name, value):
+    monkeypatch.setenv(name, value)
+
+    with pytest.raises(ValidationError, match=name.lower()):
+        ProductionSettings()
+
+
 def test_production_has_no_development_route():
     paths = create_production_app().openapi()["paths"]
 

@@ -1,4 +1,4 @@
-"""The server's clock. Device clocks decide nothing."""
+"""The server's clock. No rule depends on a device's clock."""
 
 from datetime import UTC, date, datetime, time, timedelta
 from zoneinfo import ZoneInfo

@@ -1,4 +1,4 @@
-"""The job queues in Redis. Database rows are the source of truth; a queue entry is a prompt."""
+"""The job queues in Redis. Database rows say what is due, so the sweep replaces a lost job."""
 
 import json
 from typing import Any, Literal
@@ -27,10 +27,10 @@ class JobQueue:
 
     async def enqueue(
         self, function_name: str, *arguments: object, queue_name: QueueName = "default"
-    ) -> None:
-        """Enqueue a job unless an identical one is queued. The sweep recovers from a failure."""
+    ) -> bool:
+        """Return False if an identical job is queued or running, or if Redis is unavailable."""
         try:
-            await self._redis.enqueue_job(
+            job = await self._redis.enqueue_job(
                 function_name,
                 *arguments,
                 _job_id=":".join(map(str, (self._key_prefix, function_name, *arguments))),
@@ -38,3 +38,5 @@ class JobQueue:
             )
         except RedisError:
             logger.error("job_enqueue_failed", function_name=function_name)
+            return False
+        return job is not None

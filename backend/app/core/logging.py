@@ -2,9 +2,11 @@
 
 import logging
 import time
+import traceback
 
 import structlog
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
+from structlog.typing import ExcInfo
 
 logger = structlog.get_logger()
 
@@ -14,12 +16,36 @@ def configure_logging(minimum_level: int = logging.INFO) -> None:
         processors=[
             structlog.processors.add_log_level,
             structlog.processors.TimeStamper(fmt="iso"),
-            structlog.processors.format_exc_info,
+            structlog.processors.ExceptionRenderer(_format_exception),
             structlog.processors.JSONRenderer(),
         ],
         wrapper_class=structlog.make_filtering_bound_logger(minimum_level),
         cache_logger_on_first_use=True,
     )
+    # Below WARNING, uvicorn logs clients' addresses, and httpx logs URLs that hold store tokens.
+    logging.basicConfig(handlers=[_LibraryLogHandler(logging.WARNING)], force=True)
+    logging.getLogger("uvicorn").handlers.clear()
+    logging.getLogger("uvicorn").propagate = True
+
+
+def _format_exception(exc_info: ExcInfo) -> str:
+    """Format the stack and the type only, since the message may quote a user's input."""
+    exception_type, _, stack = exc_info
+    return "".join([*traceback.format_tb(stack), exception_type.__name__])
+
+
+class _LibraryLogHandler(logging.Handler):
+    """Writes the standard library's log records as structured logs."""
+
+    def emit(self, record: logging.LogRecord) -> None:
+        if isinstance(record.args, tuple):
+            record.args = tuple(
+                type(argument).__name__ if isinstance(argument, BaseException) else argument
+                for argument in record.args
+            )
+        logger.log(
+            record.levelno, record.getMessage(), logger=record.name, exc_info=record.exc_info
+        )
 
 
 class RequestLogMiddleware:

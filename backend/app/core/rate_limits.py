@@ -23,7 +23,7 @@ class RateLimit:
     rate: str
     """In the notation of the `limits` library, such as `10/hour`."""
     is_waived_during_outage: bool = False
-    """True for limits on logging a meal, which must succeed while Redis is down."""
+    """True for a limit on an action that must succeed while Redis is unavailable."""
 
 
 class RateLimiter:

@@ -1,10 +1,22 @@
 """Server settings, read from environment variables of the same name in upper case."""
 
 from pathlib import Path
-from typing import Literal
+from typing import Annotated, Literal
 
-from pydantic import BaseModel, EmailStr, Field, FilePath, SecretStr
+import limits
+from pydantic import AfterValidator, BaseModel, EmailStr, Field, FilePath, SecretStr, validate_email
 from pydantic_settings import BaseSettings, SettingsConfigDict
+
+
+def check_rate(value: str) -> str:
+    limits.parse(value)
+    return value
+
+
+def check_mailbox(value: str) -> str:
+    """Accept `hello@example.com` and `Name <hello@example.com>`."""
+    validate_email(value)
+    return value
 
 
 class DatabaseSettings(BaseSettings):
@@ -23,7 +35,7 @@ class Settings(DatabaseSettings):
     public_url: str = Field(pattern=r"^https?://.*[^/]$")
     media_directory: Path
     photo_model_directory: Path | None = None
-    sign_in_requests_per_ip: str = "100/hour"
+    sign_in_requests_per_ip: Annotated[str, AfterValidator(check_rate)] = "100/hour"
     operator_name: str = Field(min_length=1)
     support_email: EmailStr
 
@@ -50,7 +62,7 @@ class ProductionSettings(Settings):
     smtp_security: Literal["starttls", "tls"] = "starttls"
     smtp_username: str | None = None
     smtp_password: SecretStr | None = None
-    mail_sender: str
+    mail_sender: Annotated[str, AfterValidator(check_mailbox)]
     application_id: str = "app.forkful"
     """The iOS bundle identifier and the Android package name."""
     app_store: AppStoreSettings | None = None

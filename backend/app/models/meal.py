@@ -52,6 +52,7 @@ class Meal(Base):
     was_estimated: Mapped[bool] = mapped_column(default=False)
     """True from the first successful estimate on, after which its allowance is never released."""
     sweep_count: Mapped[int] = mapped_column(default=0)
+    """How often the sweep has replaced a lost job since the meal last changed."""
     needs_review: Mapped[bool] = mapped_column(default=False)
     confidence: Mapped[float | None]
     kcal_low: Mapped[float | None]
@@ -102,6 +103,11 @@ class Food(PortionColumns, Base):
     units: Mapped[list[dict[str, Any]]] = mapped_column(JSONB, default=list)
     """Valid units as `{"unit": name, "grams": grams in one}`, most useful first."""
     source: Mapped[str | None]
+
+    @property
+    def is_unresolved(self) -> bool:
+        """True for an added food before its first numbers, while its name is the typed text."""
+        return not self.has_portion and self.status != "ready"
 
 
 class Correction(PortionColumns, Base):

@@ -22,7 +22,7 @@ api_router = APIRouter(
     responses={"4XX": {"model": ErrorResponse}, "503": {"model": ErrorResponse}},
     generate_unique_id_function=lambda route: route.name,
 )
-# Routes are tried in order, so the busiest routers come first.
+# Routes are tried in order, so the most requested routers come first.
 api_router.include_router(meals.router)
 api_router.include_router(sync.router)
 api_router.include_router(circle.router)

@@ -13,7 +13,7 @@ router = APIRouter(prefix="/auth", tags=["auth"])
 async def request_code(
     body: SignInRequest, db: Database, runtime: AppRuntime, ip_address: IpAddress
 ) -> None:
-    await sign_in_codes.send_sign_in_code(db, runtime, body.email, ip_address)
+    await sign_in_codes.send_code(db, runtime, body.email, ip_address, "sign_in")
 
 
 @router.post("/verify")

@@ -47,6 +47,8 @@ async def _receive_token(websocket: WebSocket) -> str:
 async def _forward_events(websocket: WebSocket, runtime: Runtime, token: str) -> None:
     identity = await _authenticate(runtime, token)
     with runtime.events.subscribe(identity.user_id) as events:
+        # A revocation that preceded the subscription has sent its event to no one.
+        events.put_nowait("reauthenticate")
         await websocket.send_json({"type": "connected"})
         while True:
             event_type = await events.get()

@@ -7,7 +7,7 @@ from app.core.body_limits import MAX_PHOTO_BODY_BYTES
 from app.integrations.media_storage import PhotoSize
 from app.routers.dependencies import AppRuntime, CurrentUserId, Database
 from app.schemas.meals import PhotoResponse
-from app.services import photos
+from app.services import photo_uploads, photos
 
 router = APIRouter(prefix="/media", tags=["media"])
 
@@ -22,7 +22,7 @@ async def upload_photo(
 ) -> PhotoResponse:
     """A client-generated `photoKey` makes the upload idempotent."""
     photo_key = photo_key or uuid4()
-    await photos.upload_photo(db, runtime, user_id, photo_key, await file.read())
+    await photo_uploads.upload_photo(db, runtime, user_id, photo_key, await file.read())
     return PhotoResponse(photo_key=photo_key)
 
 

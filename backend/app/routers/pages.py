@@ -11,7 +11,7 @@ from app.core.templates import render_template
 from app.routers.dependencies import AppRuntime, Database, IpAddress
 from app.runtime import Runtime
 from app.schemas.auth import SignInRequest, SignInVerification
-from app.services import deletion_by_code
+from app.services import account_deletion, sign_in_codes
 
 router = APIRouter(include_in_schema=False)
 
@@ -59,7 +59,7 @@ async def request_deletion_code(
 ) -> HTMLResponse:
     try:
         request = SignInRequest(email=email)
-        await deletion_by_code.send_deletion_code(db, runtime, request.email, ip_address)
+        await sign_in_codes.send_code(db, runtime, request.email, ip_address, "deletion")
     except ValidationError:
         return render_page(runtime, "deletion_request", 422, email=email, error="invalid_email")
     except ApiError as error:
@@ -75,7 +75,7 @@ async def confirm_deletion(
 ) -> HTMLResponse:
     try:
         request = SignInVerification(email=email, code="".join(code.split()))
-        was_deleted = await deletion_by_code.delete_account_by_code(
+        was_deleted = await account_deletion.delete_account_by_code(
             db, runtime, request.email, request.code
         )
     except ValidationError:

@@ -26,7 +26,7 @@ def release_estimate(user: User, meal: Meal) -> None:
 
 async def reserve_reestimate(runtime: Runtime, user: User, meal_id: UUID) -> None:
     if not user.pro_active:
-        if user.free_estimate_meal_id != meal_id or count_free_reestimates_left(user) == 0:
+        if user.free_estimate_meal_id != meal_id or count_remaining_free_reestimates(user) == 0:
             raise SubscriptionRequiredError(
                 f"Without a subscription only the free meal is re-estimated, "
                 f"at most {FREE_REESTIMATE_LIMIT} times."
@@ -35,5 +35,5 @@ async def reserve_reestimate(runtime: Runtime, user: User, meal_id: UUID) -> Non
     await runtime.rate_limiter.consume(ESTIMATE_LIMIT, user.id)
 
 
-def count_free_reestimates_left(user: User) -> int:
+def count_remaining_free_reestimates(user: User) -> int:
     return FREE_REESTIMATE_LIMIT - user.free_reestimate_count

@@ -1,4 +1,4 @@
-"""Requests that send an existing meal back to the estimator. Repeating one changes nothing."""
+"""Requests that send an existing meal back to the estimator."""
 
 from uuid import UUID
 
@@ -54,4 +54,3 @@ def _restart_estimate(meal: Meal) -> None:
     meal.status = "estimating"
     meal.failure_code = None
     meal.estimate_version += 1
-    meal.sweep_count = 0

@@ -14,13 +14,14 @@ from app.runtime import Runtime
 from app.services.estimate_results import apply_failure
 from app.services.meal_changes import (
     begin_meal_change,
+    commit_estimate_result,
     commit_meal_change,
     enqueue_pending_estimates,
 )
 
 STALLED_AFTER = timedelta(seconds=5)
 MAX_SWEEP_COUNT = 30
-"""Counted in sweeps, not in time, so that a worker outage fails no meal."""
+"""Counts lost jobs, not time, so that neither a worker outage nor a backlog fails a meal."""
 
 
 async def sweep_stalled_estimates(runtime: Runtime) -> None:
@@ -42,15 +43,17 @@ async def sweep_stalled_estimates(runtime: Runtime) -> None:
 
 async def _recover_meal(db: AsyncSession, runtime: Runtime, user_id: UUID, meal_id: UUID) -> None:
     user, meal = await begin_meal_change(db, user_id, meal_id)
+    if not await enqueue_pending_estimates(runtime, meal):
+        return
     meal.sweep_count += 1
     if meal.sweep_count <= MAX_SWEEP_COUNT:
         await db.commit()
-        await enqueue_pending_estimates(runtime, meal)
         return
-    meal.sweep_count = 0
-    if meal.status == "estimating":
-        apply_failure(user, meal, "internal_error")
     for food in meal.foods:
         if food.status == "estimating":
             food.status = "failed"
-    await commit_meal_change(db, runtime, user, meal)
+    if meal.status == "estimating":
+        apply_failure(user, meal, "internal_error")
+        await commit_estimate_result(db, runtime, user, meal)
+    else:
+        await commit_meal_change(db, runtime, user, meal)

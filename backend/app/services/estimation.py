@@ -2,6 +2,7 @@
 
 import asyncio
 from collections.abc import Callable
+from dataclasses import replace
 from datetime import timedelta
 from functools import partial
 from uuid import UUID
@@ -12,13 +13,25 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from app.estimator.photo import PhotoEstimator
 from app.estimator.text import estimate_answered_text, estimate_food, estimate_text
-from app.estimator.types import Corrections, Estimate, InvalidImageError, NoFoodFoundError
+from app.estimator.types import (
+    Corrections,
+    Estimate,
+    EstimatedFood,
+    InvalidImageError,
+    NoFoodFoundError,
+)
 from app.models import Food, Meal
 from app.models.meal import MAX_FOODS_PER_MEAL, FailureCode
 from app.runtime import Runtime
 from app.services.corrections import load_corrections
 from app.services.estimate_results import apply_estimate, apply_failure, apply_food_estimate
-from app.services.meal_changes import begin_meal_change, commit_meal_change, find_meal
+from app.services.meal_changes import (
+    begin_meal_change,
+    commit_estimate_result,
+    commit_meal_change,
+    find_meal,
+)
+from app.services.meal_names import refresh_meal_name
 
 logger = structlog.get_logger()
 
@@ -35,7 +48,7 @@ async def estimate_meal(
     """Estimate without holding a connection, then store the result if it is still current."""
     async with runtime.create_session() as db:
         meal = await find_meal(db, user_id, meal_id)
-        if meal is None or not _awaits_estimate(meal, estimate_version):
+        if meal is None or not _is_awaiting_estimate(meal, estimate_version):
             return
         run_estimator = await _bind_estimator_input(db, runtime, photo_estimator, meal)
 
@@ -43,17 +56,13 @@ async def estimate_meal(
 
     async with runtime.create_session() as db:
         user, meal = await begin_meal_change(db, user_id, meal_id)
-        if not _awaits_estimate(meal, estimate_version):
+        if not _is_awaiting_estimate(meal, estimate_version):
             return
         if isinstance(result, Estimate):
             apply_estimate(meal, result)
         else:
             apply_failure(user, meal, result)
-        await commit_meal_change(db, runtime, user, meal)
-        logger.info("meal_estimated", meal_id=str(meal_id), status=meal.status)
-    if meal.text is None:
-        # A separate job, so that a slow push service cannot delay or fail a photo estimate.
-        await runtime.jobs.enqueue("notify_estimate_finished", user_id, meal_id)
+        await commit_estimate_result(db, runtime, user, meal)
 
 
 async def estimate_pending_foods(runtime: Runtime, user_id: UUID, meal_id: UUID) -> None:
@@ -64,12 +73,15 @@ async def estimate_pending_foods(runtime: Runtime, user_id: UUID, meal_id: UUID)
         if not pending_foods:
             return
         corrections = await load_corrections(db, user_id)
+        has_added_food = any(not food.has_portion for food in pending_foods)
         for food in pending_foods:
             _reestimate_food(food, corrections)
+        if has_added_food:
+            refresh_meal_name(meal)
         await commit_meal_change(db, runtime, user, meal)
 
 
-def _awaits_estimate(meal: Meal, estimate_version: int) -> bool:
+def _is_awaiting_estimate(meal: Meal, estimate_version: int) -> bool:
     return meal.status == "estimating" and meal.estimate_version == estimate_version
 
 
@@ -128,10 +140,24 @@ def _reestimate_food(food: Food, corrections: Corrections) -> None:
         if food.has_portion:
             estimated_food = estimate_food(food.name, food.amount, food.unit)
         else:
-            estimated_food = estimate_food(food.name, corrections=corrections)
+            # The food was added with an amount of 1, which the meal's portion factor has scaled.
+            added_food = estimate_food(food.name, corrections=corrections)
+            estimated_food = _scale_estimated_food(added_food, food.amount)
             # The typed name may state the amount, as in "2 slices of ham".
             food.name = estimated_food.name
     except NoFoodFoundError:
         food.status = "failed"
+    except Exception:
+        logger.exception("estimator_failed")
+        food.status = "failed"
     else:
         apply_food_estimate(food, estimated_food)
+
+
+def _scale_estimated_food(food: EstimatedFood, factor: float) -> EstimatedFood:
+    return replace(
+        food,
+        amount=food.amount * factor,
+        grams=None if food.grams is None else food.grams * factor,
+        nutrients=food.nutrients.scale(factor),
+    )

@@ -29,19 +29,23 @@ async def add_food(
         return meal
     await require_not_deleted(db, user, "food", body.id)
     if len(meal.foods) >= MAX_FOODS_PER_MEAL:
-        raise InvalidInputError("too_many_foods", f"A meal holds {MAX_FOODS_PER_MEAL} foods.")
+        raise InvalidInputError(
+            "too_many_foods", f"A meal holds at most {MAX_FOODS_PER_MEAL} foods."
+        )
 
     food = Food(id=body.id, name=body.name, amount=1, unit="serving", user_edited=True)
     if body.nutrients:
         food.nutrients = body.nutrients.to_nutrients()
         food.numbers_typed = True
+        food.status = "ready"
     else:
         await reserve_reestimate(runtime, user, meal.id)
         food.nutrients = NO_NUTRIENTS
         food.has_portion = False
         food.status = "estimating"
     meal.foods.append(food)
-    meal.name = meal.name or food.name
+    if not food.is_unresolved or len(meal.foods) == 1:
+        refresh_meal_name(meal)
     meal.suggestions = [text for text in meal.suggestions if text != body.resolved_text]
     meal.unmatched_text = [text for text in meal.unmatched_text if text != body.resolved_text]
     await _commit_food_edit(db, runtime, user, meal)
@@ -111,7 +115,7 @@ async def _begin_food_change(
 
 
 async def _commit_food_edit(db: AsyncSession, runtime: Runtime, user: User, meal: Meal) -> None:
-    # A user's edit beats an estimate that is still running, which `ready` discards.
+    # The edit takes precedence: a running job discards its result once the meal is `ready`.
     meal.status = "ready"
     meal.failure_code = None
     mark_foods_edited(meal)

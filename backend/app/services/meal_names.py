@@ -6,4 +6,5 @@ def refresh_meal_name(meal: Meal) -> None:
     """Derive the name from the foods, unless the user has named the meal."""
     if meal.name_edited or not meal.foods:
         return
-    meal.name = join_food_names([(food.name, food.kcal) for food in meal.foods])
+    foods = [food for food in meal.foods if not food.is_unresolved] or meal.foods
+    meal.name = join_food_names([(food.name, food.kcal) for food in foods])

@@ -8,14 +8,17 @@ from sqlalchemy.exc import IntegrityError
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from app.core.errors import ConflictError, UnauthorizedError
+from app.core.rate_limits import RateLimit
 from app.models import Correction, Reminder, User
 from app.models.user import ReminderSlot
 from app.runtime import Runtime
 from app.schemas.profile import ProfileResponse, ProfileUpdate, ReminderResponse
-from app.services.allowance import count_free_reestimates_left
+from app.services.allowance import count_remaining_free_reestimates
 from app.services.changes import begin_change, commit_change
 from app.services.circle.events import capture_shared_profile, notify_contacts
 
+HANDLE_CHANGE_LIMIT = RateLimit("handle changes", "60/hour", is_waived_during_outage=True)
+"""`handle_taken` reveals that a handle exists, so changes are limited as searches are."""
 DEFAULT_REMINDER_TIMES = {"breakfast": "08:00", "lunch": "12:30", "dinner": "19:00"}
 
 
@@ -30,7 +33,7 @@ async def get_profile(db: AsyncSession, user_id: UUID) -> ProfileResponse:
     user = await get_user(db, user_id)
     correction_count = await db.scalar(select(func.count()).where(Correction.user_id == user_id))
     derived_values = {
-        "free_reestimates_left": count_free_reestimates_left(user),
+        "free_reestimates_left": count_remaining_free_reestimates(user),
         "correction_count": correction_count,
         "reminders": await _list_reminders(db, user_id),
     }
@@ -43,6 +46,8 @@ async def get_profile(db: AsyncSession, user_id: UUID) -> ProfileResponse:
 async def update_profile(
     db: AsyncSession, runtime: Runtime, user_id: UUID, body: ProfileUpdate
 ) -> ProfileResponse:
+    if body.handle is not None:
+        await runtime.rate_limiter.consume(HANDLE_CHANGE_LIMIT, user_id)
     user = await begin_change(db, user_id)
     shared_profile = capture_shared_profile(user)
     if body.reminder:

@@ -3,6 +3,7 @@
 import hmac
 import secrets
 from datetime import timedelta
+from typing import Literal
 from urllib.parse import urlencode
 
 import structlog
@@ -21,6 +22,12 @@ from app.runtime import Runtime
 
 logger = structlog.get_logger()
 
+CodePurpose = Literal["sign_in", "deletion"]
+
+MAIL_SUBJECTS: dict[CodePurpose, str] = {
+    "sign_in": "{code} is your Forkful code",
+    "deletion": "{code} is your code to delete your Forkful account",
+}
 CODE_LIFETIME_MINUTES = 10
 MAX_ATTEMPT_COUNT = 5
 EMAIL_LIMITS = (
@@ -29,25 +36,28 @@ EMAIL_LIMITS = (
 )
 
 
-async def send_sign_in_code(
-    db: AsyncSession, runtime: Runtime, email: str, ip_address: str
+async def send_code(
+    db: AsyncSession, runtime: Runtime, email: str, ip_address: str, purpose: CodePurpose
 ) -> None:
-    code = await issue_code(db, runtime, email, ip_address)
+    """Behaves the same for known and unknown addresses, so that it reveals no account."""
+    code = await _issue_code(db, runtime, email, ip_address)
     # A fragment is not sent to the server, so the code stays out of proxy logs.
     link = f"{runtime.settings.public_url}/auth/link#{urlencode({'email': email, 'code': code})}"
     values = {"code": code, "link": link, "lifetime_minutes": CODE_LIFETIME_MINUTES}
-    await deliver_mail(
-        runtime,
-        Mail(
-            recipient=email,
-            subject=f"{code} is your Forkful code",
-            text=render_template("sign_in_mail.txt", **values),
-            html=render_template("sign_in_mail.html", **values),
-        ),
+    mail = Mail(
+        recipient=email,
+        subject=MAIL_SUBJECTS[purpose].format(code=code),
+        text=render_template(f"{purpose}_mail.txt", **values),
+        html=render_template(f"{purpose}_mail.html", **values),
     )
+    try:
+        await runtime.integrations.mailer.send(mail)
+    except MailDeliveryError as error:
+        logger.error("mail_delivery_failed", cause=str(error))
+        raise UnavailableError("mail_unavailable", "The mail was not delivered.") from error
 
 
-async def issue_code(db: AsyncSession, runtime: Runtime, email: str, ip_address: str) -> str:
+async def _issue_code(db: AsyncSession, runtime: Runtime, email: str, ip_address: str) -> str:
     """Store a new code for `email`, replacing the previous one, and return it."""
     ip_limit = RateLimit("codes per IP address", runtime.settings.sign_in_requests_per_ip)
     await runtime.rate_limiter.consume(ip_limit, ip_address)
@@ -66,14 +76,6 @@ async def issue_code(db: AsyncSession, runtime: Runtime, email: str, ip_address:
     )
     await db.commit()
     return code
-
-
-async def deliver_mail(runtime: Runtime, mail: Mail) -> None:
-    try:
-        await runtime.integrations.mailer.send(mail)
-    except MailDeliveryError as error:
-        logger.error("mail_delivery_failed", cause=str(error))
-        raise UnavailableError("mail_unavailable", "The mail was not delivered.") from error
 
 
 async def consume_code(db: AsyncSession, runtime: Runtime, email: str, code: str) -> None:

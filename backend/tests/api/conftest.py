@@ -3,15 +3,30 @@
 import logging
 import os
 from contextlib import AsyncExitStack
+from datetime import UTC, datetime
 
 import httpx
 import pytest
+import time_machine
 
+from app.core.clock import get_current_time
 from app.core.logging import configure_logging
+from app.integrations.push import PushPlatform
 from dev import environment
 from dev.application import create_development_app
-from tests.support.account import Account, build_text_meal
+from tests.support.account import Account, build_photo_meal, build_text_meal
+from tests.support.circle import create_friends
+from tests.support.push import RecordingSender
 from tests.support.server import serve_app
+
+CLOCK_OFFSET = datetime(2030, 6, 12, 9, tzinfo=UTC) - get_current_time()
+
+
+@pytest.fixture(autouse=True)
+def shift_clock():
+    """Every run starts on the same morning, so that no test crosses midnight UTC."""
+    with time_machine.travel(get_current_time() + CLOCK_OFFSET):
+        yield
 
 
 @pytest.fixture(scope="session")
@@ -70,6 +85,18 @@ async def account(create_account):
     return await create_account()
 
 
+@pytest.fixture
+async def friends(create_account):
+    return await create_friends(create_account)
+
+
+@pytest.fixture
+def push_sender(runtime, monkeypatch):
+    sender = RecordingSender()
+    monkeypatch.setitem(runtime.integrations.push_senders, PushPlatform.IOS, sender)
+    return sender
+
+
 @pytest.fixture(scope="session")
 def run_jobs(runtime):
     """Runs the real worker until the given queues are empty. No job runs otherwise."""
@@ -77,7 +104,7 @@ def run_jobs(runtime):
 
     photo_estimator = worker.PhotoEstimator()
 
-    async def run(queue_names=("default", "photos")):
+    async def run(queue_names=("photos", "default")):
         for queue_name in queue_names:
             queue_worker = worker.create_queue_worker(
                 queue_name, {"runtime": runtime, "photo_estimator": photo_estimator}
@@ -96,6 +123,19 @@ def log_meal(run_jobs):
 
     async def log(account, text="two eggs and toast", **overrides):
         meal = await account.call("POST", "/meals", build_text_meal(text, **overrides))
+        await run_jobs()
+        return await account.get_meal(meal)
+
+    return log
+
+
+@pytest.fixture
+def log_photo(run_jobs):
+    """Creates a photo meal and returns it once estimated."""
+
+    async def log(account, image_bytes=None, **overrides):
+        body = build_photo_meal(await account.upload_photo(image_bytes), **overrides)
+        meal = await account.call("POST", "/meals", body)
         await run_jobs()
         return await account.get_meal(meal)
 

@@ -6,7 +6,6 @@ from dev.application import create_development_app
 from tests.support.account import build_text_meal, build_weight
 from tests.support.circle import (
     count_circle_events,
-    create_friends,
     create_handle,
     create_member,
     log_manual_meal,
@@ -34,16 +33,18 @@ def count_events(second_base_url, runtime):
     return count
 
 
-@pytest.fixture
-async def friends(create_account):
-    return await create_friends(create_account)
-
-
-async def test_request_and_acceptance_reach_the_other_member(create_account, count_events):
+async def test_request_reaches_the_addressee(create_account, count_events):
     requester, addressee = await create_member(create_account), await create_member(create_account)
 
     assert await count_events(addressee, send_request(requester, addressee)) == 1
+
+
+async def test_acceptance_reaches_the_requester(create_account, count_events):
+    requester, addressee = await create_member(create_account), await create_member(create_account)
+    await send_request(requester, addressee)
+
     acceptance = addressee.call("POST", f"/friendships/{requester.id}/accept")
+
     assert await count_events(requester, acceptance) == 1
 
 

@@ -11,7 +11,6 @@ from app.models import Food, Friendship, Meal, Reaction, User
 from app.schemas.foods import MAX_NAME_LENGTH
 from tests.support.account import build_known_food, build_text_meal, get_utc_date
 from tests.support.circle import (
-    create_friends,
     create_friendship,
     create_handle,
     create_member,
@@ -19,11 +18,6 @@ from tests.support.circle import (
     list_visible_meals,
     log_manual_meal,
 )
-
-
-@pytest.fixture
-async def friends(create_account):
-    return await create_friends(create_account)
 
 
 async def test_friend_receives_only_allowlisted_fields(friends, log_meal):
@@ -73,6 +67,18 @@ async def test_added_food_is_withheld_until_estimated(friends, log_meal):
 
     assert len(shared_meal["foods"]) == 1
     assert "Zyxcorp" not in shared_meal["name"]
+
+
+async def test_text_of_an_added_food_does_not_reach_friend(friends, log_meal, run_jobs):
+    owner, viewer = friends
+    meal = await log_meal(owner, "hello there")
+    addition = {"id": str(uuid4()), "name": "an apple at Zyxcorp"}
+    await owner.call("POST", f"/meals/{meal['id']}/foods", addition)
+    await run_jobs()
+
+    [shared_meal] = await list_visible_meals(viewer)
+
+    assert shared_meal["name"] == "Apple"
 
 
 @pytest.mark.parametrize("query", ["date=2020-01-01", f"userId={uuid4()}"])

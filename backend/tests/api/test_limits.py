@@ -13,7 +13,7 @@ from PIL import Image
 from app.core.body_limits import MAX_JSON_BODY_BYTES, MAX_PHOTO_BODY_BYTES
 from app.main import create_app
 from app.services.allowance import ESTIMATE_LIMIT
-from app.services.photos import UPLOAD_LIMIT
+from app.services.photo_uploads import UPLOAD_LIMIT
 from tests.support.account import (
     build_known_food,
     build_manual_meal,
@@ -23,6 +23,7 @@ from tests.support.account import (
     encode_image,
 )
 from tests.support.circle import create_member
+from tests.support.codes import create_email
 from tests.support.server import serve_app
 
 BODY_LIMITS = [
@@ -190,14 +191,22 @@ async def test_sixty_first_lookup_in_an_hour_names_its_limit(create_account, pat
     assert_refused(responses[-1], 429, f"{limit_name} is 60 per 1 hour")
 
 
+async def test_sixty_first_handle_change_in_an_hour_is_refused(account, create_account):
+    """A refused change reveals that a handle exists, as a search does."""
+    body = {"handle": (await create_member(create_account, age=15)).handle}
+
+    responses = [await account.patch("/me", json=body) for _ in range(61)]
+
+    assert_refused(responses[-1], 429, "handle changes is 60 per 1 hour")
+
+
 async def test_codes_for_different_addresses_share_the_limit_of_their_ip_address(runtime):
     overrides = {"sign_in_requests_per_ip": "2/hour"}
     app = create_app(runtime.settings.model_copy(update=overrides), runtime.integrations)
 
     async with serve_app(app) as url, httpx.AsyncClient(base_url=url) as client:
         responses = [
-            await client.post("/auth/request", json={"email": f"{uuid4().hex}@example.com"})
-            for _ in range(3)
+            await client.post("/auth/request", json={"email": create_email()}) for _ in range(3)
         ]
 
     assert [response.status_code for response in responses[:2]] == [204, 204]

@@ -15,7 +15,7 @@ from tests.support.account import (
 
 
 @pytest.fixture
-async def ids(account):
+async def row_ids(account):
     photo_key = await account.upload_photo()
     meal = await account.call("POST", "/meals", build_manual_meal(photoKey=photo_key))
     weight = await account.call("POST", "/weights", build_weight())
@@ -47,27 +47,29 @@ async def other_account(create_account):
         ("GET", "/media/{photo}", None),
     ],
 )
-async def test_another_users_row_is_not_found(ids, other_account, method, path, body):
-    response = await other_account.request(method, path.format(**ids), json=body)
+async def test_another_users_row_is_not_found(row_ids, other_account, method, path, body):
+    response = await other_account.request(method, path.format(**row_ids), json=body)
 
     assert response.json()["code"] == "not_found"
 
 
-async def test_deleting_or_reusing_another_users_ids_changes_nothing(account, ids, other_account):
+async def test_deleting_or_reusing_another_users_ids_changes_nothing(
+    account, row_ids, other_account
+):
     expected_page = await account.call("GET", "/sync")
 
-    await other_account.post("/meals", json=build_manual_meal(id=ids["meal"]))
+    await other_account.post("/meals", json=build_manual_meal(id=row_ids["meal"]))
     await other_account.post(
-        "/meals", json=build_manual_meal(foods=[build_known_food() | {"id": ids["food"]}])
+        "/meals", json=build_manual_meal(foods=[build_known_food() | {"id": row_ids["food"]}])
     )
-    await other_account.post("/weights", json=build_weight(id=ids["weight"], weightKg=50))
-    await other_account.delete(f"/meals/{ids['meal']}")
-    await other_account.delete(f"/weights/{ids['weight']}")
+    await other_account.post("/weights", json=build_weight(id=row_ids["weight"], weightKg=50))
+    await other_account.delete(f"/meals/{row_ids['meal']}")
+    await other_account.delete(f"/weights/{row_ids['weight']}")
 
     assert await account.call("GET", "/sync") == expected_page
 
 
-async def test_lists_hold_only_the_users_own_rows(ids, other_account):
+async def test_lists_hold_only_the_users_own_rows(row_ids, other_account):
     page = await other_account.call("GET", "/sync")
     meals = await other_account.call("GET", "/meals", params={"date": get_utc_date()})
 

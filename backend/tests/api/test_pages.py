@@ -1,7 +1,8 @@
 import re
-from uuid import uuid4
 
 import pytest
+
+from tests.support.codes import build_incorrect_code, create_email
 
 PAGE_PATHS = ["/privacy", "/terms", "/support", "/delete-account"]
 
@@ -47,7 +48,7 @@ async def test_letter_case_and_spaces_are_ignored(client, account, request_code)
 
 
 async def test_incorrect_code_deletes_nothing(client, account, request_code):
-    incorrect_code = f"{(int(await request_code(account.email)) + 1) % 1_000_000:06}"
+    incorrect_code = build_incorrect_code(await request_code(account.email))
     response = await confirm_deletion(client, account.email, incorrect_code)
     assert "That code doesn’t match" in response.text
     assert (await account.get("/me")).status_code == 200
@@ -56,13 +57,13 @@ async def test_incorrect_code_deletes_nothing(client, account, request_code):
 async def test_code_request_does_not_reveal_an_account(client, account):
     pages = {
         (await client.post("/delete-account", data={"email": email})).text.replace(email, "")
-        for email in (account.email, f"{uuid4().hex}@example.com")
+        for email in (account.email, create_email())
     }
     assert len(pages) == 1
 
 
 async def test_owner_of_an_unused_address_is_told_so(client, request_code):
-    email = f"{uuid4().hex}@example.com"
+    email = create_email()
     response = await confirm_deletion(client, email, await request_code(email))
     assert "No account found" in response.text
 

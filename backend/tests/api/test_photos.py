@@ -1,16 +1,14 @@
-from datetime import timedelta
 from io import BytesIO
 from pathlib import Path
 from uuid import UUID, uuid4
 
 import pytest
-import time_machine
 from PIL import ExifTags, Image
 
-from app.core.clock import get_current_time
 from app.services.photos import purge_orphaned_photos
 from dev.environment import BACKEND_DIRECTORY
 from tests.support.account import build_manual_meal, build_photo_meal, build_text_meal, encode_image
+from tests.support.clock import advance_clock
 
 PHOTO_DIRECTORY = BACKEND_DIRECTORY / "dev" / "photos"
 COFFEE_JPEG = (PHOTO_DIRECTORY / "coffee.jpg").read_bytes()
@@ -24,22 +22,11 @@ async def download_photo(account, photo_key, size="full"):
 
 
 @pytest.fixture
-def log_photo(run_jobs):
-    async def log(account, image_bytes, **overrides):
-        body = build_photo_meal(await account.upload_photo(image_bytes), **overrides)
-        meal = await account.call("POST", "/meals", body)
-        await run_jobs()
-        return await account.get_meal(meal)
-
-    return log
-
-
-@pytest.fixture
-def is_purged(db, runtime, account):
+def check_is_purged(db, runtime, account):
     """Runs the purge an hour from now and reports whether the photo's file is gone."""
 
     async def check(photo_key):
-        with time_machine.travel(get_current_time() + timedelta(hours=1)):
+        with advance_clock(hours=1):
             await purge_orphaned_photos(db, runtime)
         return not runtime.media_storage.get_path(account.id, UUID(photo_key), "full").exists()
 
@@ -129,21 +116,21 @@ async def test_repeated_upload_returns_the_same_key(account):
     assert responses == [form["data"], form["data"]]
 
 
-async def test_unused_upload_is_purged(account, is_purged):
-    assert await is_purged(await account.upload_photo())
+async def test_unused_upload_check_is_purged(account, check_is_purged):
+    assert await check_is_purged(await account.upload_photo())
 
 
-async def test_photo_of_a_meal_is_kept(account, is_purged):
+async def test_photo_of_a_meal_is_kept(account, check_is_purged):
     photo_key = await account.upload_photo()
     await account.call("POST", "/meals", build_manual_meal(photoKey=photo_key))
 
-    assert not await is_purged(photo_key)
+    assert not await check_is_purged(photo_key)
 
 
-async def test_photo_of_a_deleted_meal_is_purged(account, is_purged):
+async def test_photo_of_a_deleted_meal_check_is_purged(account, check_is_purged):
     photo_key = await account.upload_photo()
     meal = await account.call("POST", "/meals", build_manual_meal(photoKey=photo_key))
 
     await account.call("DELETE", f"/meals/{meal['id']}")
 
-    assert await is_purged(photo_key)
+    assert await check_is_purged(photo_key)

@@ -1,5 +1,7 @@
 from uuid import uuid4
 
+from tests.support.circle import create_handle
+
 
 async def test_handle_ignores_case_spaces_and_the_at_sign(account):
     suffix = uuid4().hex[:8]
@@ -10,7 +12,7 @@ async def test_handle_ignores_case_spaces_and_the_at_sign(account):
 
 
 async def test_taken_handle_is_refused(account, create_account):
-    other_account = await create_account(handle=uuid4().hex[:12])
+    other_account = await create_account(handle=create_handle())
 
     response = await account.patch("/me", json={"handle": other_account.handle})
 

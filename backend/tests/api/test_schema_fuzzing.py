@@ -13,7 +13,6 @@ from schemathesis import GenerationMode
 
 from app.routers import api_router
 from tests.support.account import build_manual_meal, build_text_meal, build_weight
-from tests.support.circle import create_friends
 
 SEED = 1
 EXAMPLE_COUNT = 12
@@ -95,11 +94,6 @@ async def create_rows(account):
         "userId": str(account.id),
         "handle": account.handle,
     }
-
-
-@pytest.fixture
-async def friends(create_account):
-    return await create_friends(create_account)
 
 
 @parametrize_operations(OPERATIONS)

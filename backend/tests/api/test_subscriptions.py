@@ -12,7 +12,7 @@ from app.models import Subscription
 from app.services.subscription_checks import check_due_subscriptions
 from app.services.subscriptions import compute_next_check
 from tests.mocks import apple, google
-from tests.mocks.apple import offset_now, to_milliseconds
+from tests.mocks.apple import convert_to_milliseconds, get_time_after_days
 from tests.support.account import build_text_meal, receive_event
 
 
@@ -81,7 +81,7 @@ class TestSubmission:
         assert not await is_pro_active(account)
 
     async def test_expired_purchase_grants_nothing(self, account, app_store):
-        expiry = to_milliseconds(offset_now(-1))
+        expiry = convert_to_milliseconds(get_time_after_days(-1))
         receipt = app_store.set_subscription(apple.EXPIRED, expiresDate=expiry)
         assert not (await submit_receipt(account, receipt)).json()["proActive"]
 
@@ -121,8 +121,10 @@ class TestOwnership:
     async def test_concurrent_claims_yield_one_owner(self, account, other_account, google_play):
         token = google_play.set_subscription()
         accounts = [account, other_account]
-        await asyncio.gather(*(submit_receipt(each, token, "googlePlay") for each in accounts * 3))
-        assert sorted([await is_pro_active(each) for each in accounts]) == [False, True]
+        await asyncio.gather(
+            *(submit_receipt(claimant, token, "googlePlay") for claimant in accounts * 3)
+        )
+        assert sorted([await is_pro_active(claimant) for claimant in accounts]) == [False, True]
 
     async def test_deleted_accounts_purchase_is_restorable(self, account, other_account, app_store):
         receipt = app_store.set_subscription(appAccountToken=str(account.id))
@@ -172,18 +174,20 @@ class TestAppStoreNotifications:
 class TestScheduledCheck:
     @pytest.fixture
     async def subscriber(self, account, google_play):
-        token = google_play.set_subscription(expires_at=offset_now(1), account_id=account.id)
+        token = google_play.set_subscription(
+            expires_at=get_time_after_days(1), account_id=account.id
+        )
         await submit_receipt(account, token, "googlePlay")
         return account
 
     async def test_renewal_extends_access(self, subscriber, google_play, run_next_check):
-        expires_at = offset_now(366)
+        expires_at = get_time_after_days(366)
         google_play.set_subscription(expires_at=expires_at)
         await run_next_check()
         assert await get_pro_expiry(subscriber) == expires_at
 
     async def test_refund_ends_access(self, subscriber, google_play, run_next_check):
-        google_play.set_subscription("EXPIRED", offset_now(0))
+        google_play.set_subscription("EXPIRED", get_time_after_days(0))
         await run_next_check()
         assert not await is_pro_active(subscriber)
 
@@ -228,4 +232,4 @@ class TestScheduledCheck:
         assert delay.total_seconds() == pytest.approx(expected_delay.total_seconds(), abs=5)
 
     def test_checks_stop_60_days_after_expiry(self):
-        assert compute_next_check(offset_now(-61)) is None
+        assert compute_next_check(get_time_after_days(-61)) is None

@@ -3,7 +3,8 @@ from uuid import uuid4
 
 import pytest
 
-from app.services import photos
+from app.core.rate_limits import RateLimit
+from app.services import photo_uploads
 from tests.support.account import build_photo_meal, build_text_meal, encode_image
 
 
@@ -40,7 +41,7 @@ async def test_failed_upload_gives_503_and_stores_no_photo(account, make_media_u
 async def test_upload_succeeds_after_more_failures_than_the_daily_limit(
     account, make_media_unwritable, monkeypatch
 ):
-    monkeypatch.setattr(photos, "UPLOAD_LIMIT", photos.RateLimit("uploads", "2/day"))
+    monkeypatch.setattr(photo_uploads, "UPLOAD_LIMIT", RateLimit("uploads", "2/day"))
     photo_key = str(uuid4())
     with make_media_unwritable():
         for _ in range(3):

@@ -6,13 +6,13 @@ import pytest
 
 from app.integrations.purchases import InvalidPurchaseError, StoreUnavailableError, VerifiedPurchase
 from tests.mocks import apple
-from tests.mocks.apple import offset_now, to_milliseconds
+from tests.mocks.apple import convert_to_milliseconds, get_time_after_days
 
 
 async def test_active_subscription_is_verified(app_store):
-    account_id, expires_at = uuid4(), offset_now(30)
+    account_id, expires_at = uuid4(), get_time_after_days(30)
     receipt = app_store.set_subscription(
-        appAccountToken=str(account_id), expiresDate=to_milliseconds(expires_at)
+        appAccountToken=str(account_id), expiresDate=convert_to_milliseconds(expires_at)
     )
     assert await app_store.verifier.verify_receipt(receipt) == VerifiedPurchase(
         purchase_id=f"Production:{apple.ORIGINAL_TRANSACTION_ID}",
@@ -69,8 +69,8 @@ async def test_receipt_from_before_a_refund_reports_the_refund(app_store):
 async def test_only_a_grace_period_extends_an_unpaid_renewal(app_store, status, expected_access):
     receipt = app_store.set_subscription(
         status,
-        renewal_info={"gracePeriodExpiresDate": to_milliseconds(offset_now(15))},
-        expiresDate=to_milliseconds(offset_now(-1)),
+        renewal_info={"gracePeriodExpiresDate": convert_to_milliseconds(get_time_after_days(15))},
+        expiresDate=convert_to_milliseconds(get_time_after_days(-1)),
     )
     purchase = await app_store.verifier.verify_receipt(receipt)
     assert (purchase.expires_at > datetime.now(UTC)) is expected_access

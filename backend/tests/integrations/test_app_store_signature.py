@@ -3,7 +3,12 @@ import pytest
 
 from app.integrations.app_store_signature import APPLE_ROOT_FINGERPRINT, decode_signed_payload
 from app.integrations.purchases import InvalidPurchaseError
-from tests.mocks.apple import CertificateAuthority, generate_key, offset_now, to_milliseconds
+from tests.mocks.apple import (
+    CertificateAuthority,
+    convert_to_milliseconds,
+    generate_key,
+    get_time_after_days,
+)
 
 
 def assert_rejected(token, root_fingerprint):
@@ -58,7 +63,7 @@ def test_payload_signed_after_the_leaf_expired_is_rejected():
 
 def test_payload_signed_before_the_leaf_expired_is_decoded():
     authority = CertificateAuthority(leaf_valid_days=-10)
-    payload = {"signedDate": to_milliseconds(offset_now(-20))}
+    payload = {"signedDate": convert_to_milliseconds(get_time_after_days(-20))}
     token = authority.sign_payload(payload)
     assert decode_signed_payload(token, authority.root_fingerprint) == payload
 

@@ -4,12 +4,12 @@ from uuid import uuid4
 import pytest
 
 from app.integrations.purchases import InvalidPurchaseError, StoreUnavailableError, VerifiedPurchase
-from tests.mocks.apple import offset_now
+from tests.mocks.apple import get_time_after_days
 from tests.mocks.google import ACKNOWLEDGE_PATH, PURCHASE_TOKEN, SUBSCRIPTION_PATH
 
 
 async def test_active_subscription_is_verified(google_play):
-    account_id, expires_at = uuid4(), offset_now(365)
+    account_id, expires_at = uuid4(), get_time_after_days(365)
     token = google_play.set_subscription(expires_at=expires_at, account_id=account_id)
     assert await google_play.verifier.verify_receipt(token) == VerifiedPurchase(
         purchase_id=token,
@@ -22,7 +22,7 @@ async def test_active_subscription_is_verified(google_play):
 
 @pytest.mark.parametrize("state", ["IN_GRACE_PERIOD", "CANCELED"])
 async def test_access_lasts_until_the_expiry_time(google_play, state):
-    expires_at = offset_now(3)
+    expires_at = get_time_after_days(3)
     token = google_play.set_subscription(state, expires_at)
     assert (await google_play.verifier.verify_receipt(token)).expires_at == expires_at
 

@@ -17,11 +17,11 @@ STATUS_PATH = f"/production/inApps/v1/subscriptions/{ORIGINAL_TRANSACTION_ID}"
 ACTIVE, EXPIRED, BILLING_RETRY, BILLING_GRACE_PERIOD, REVOKED = 1, 2, 3, 4, 5
 
 
-def offset_now(days):
+def get_time_after_days(days):
     return datetime.now(UTC).replace(microsecond=0) + timedelta(days=days)
 
 
-def to_milliseconds(moment):
+def convert_to_milliseconds(moment):
     return int(moment.timestamp() * 1000)
 
 
@@ -53,8 +53,8 @@ def issue_certificate(name, key, issuer_name, issuer_key, marker_oid=None, valid
         .issuer_name(x509.Name.from_rfc4514_string(f"CN={issuer_name}"))
         .public_key(key.public_key())
         .serial_number(x509.random_serial_number())
-        .not_valid_before(offset_now(-365))
-        .not_valid_after(offset_now(valid_days))
+        .not_valid_before(get_time_after_days(-365))
+        .not_valid_after(get_time_after_days(valid_days))
         .add_extension(x509.BasicConstraints(ca=is_authority, path_length=None), critical=True)
         .add_extension(key_usage, critical=True)
     )
@@ -86,7 +86,7 @@ class CertificateAuthority:
             b64encode(certificate.public_bytes(serialization.Encoding.DER)).decode()
             for certificate in self.chain
         ]
-        claims = {"signedDate": to_milliseconds(offset_now(0)), **payload}
+        claims = {"signedDate": convert_to_milliseconds(get_time_after_days(0)), **payload}
         signing_key = None if algorithm == "none" else jwt.Key.load(key or self.leaf_key, algorithm)
         return jwt.encode(claims, signing_key, algorithm, headers={"x5c": x5c})
 
@@ -97,7 +97,7 @@ def build_transaction(**overrides):
         "environment": "Production",
         "originalTransactionId": ORIGINAL_TRANSACTION_ID,
         "productId": "forkful_pro_monthly",
-        "expiresDate": to_milliseconds(offset_now(30)),
+        "expiresDate": convert_to_milliseconds(get_time_after_days(30)),
         **overrides,
     }
 
@@ -132,7 +132,7 @@ class MockAppStore:
         return signed_transaction
 
     def refund_subscription(self, **overrides):
-        revocation_date = to_milliseconds(offset_now(0))
+        revocation_date = convert_to_milliseconds(get_time_after_days(0))
         return self.set_subscription(REVOKED, revocationDate=revocation_date, **overrides)
 
     def sign_notification(self, notification_type, signed_transaction):

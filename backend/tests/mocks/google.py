@@ -4,7 +4,7 @@ from cryptography.hazmat.primitives.asymmetric import rsa
 
 from app.integrations.google_auth import ServiceAccount
 from app.integrations.google_play import GooglePlayVerifier
-from tests.mocks.apple import BUNDLE_ID, offset_now, serialize_key
+from tests.mocks.apple import BUNDLE_ID, get_time_after_days, serialize_key
 
 ACCOUNT_KEY = rsa.generate_private_key(public_exponent=65537, key_size=2048)
 PURCHASE_TOKEN = "abcdefgh.AO-J1Oy_token"
@@ -41,7 +41,7 @@ class MockGooglePlay:
         self, state="ACTIVE", expires_at=None, account_id=None, is_acknowledged=False, **overrides
     ):
         """Make the API report this state, and return the purchase token."""
-        expiry_time = (expires_at or offset_now(365)).isoformat()
+        expiry_time = (expires_at or get_time_after_days(365)).isoformat()
         acknowledgement = "ACKNOWLEDGED" if is_acknowledged else "PENDING"
         subscription = {
             "subscriptionState": f"SUBSCRIPTION_STATE_{state}",

@@ -79,6 +79,11 @@ class Account(httpx.AsyncClient):
         files = {"file": ("meal.jpg", image_bytes or encode_image(), "image/jpeg")}
         return (await self.call("POST", "/media", files=files))["photoKey"]
 
+    async def register_push_token(self, token=None):
+        token = token or uuid4().hex
+        await self.call("PUT", "/push-token", {"platform": "ios", "token": token})
+        return token
+
     @asynccontextmanager
     async def open_events(self, base_url=None):
         """Yield an authenticated WebSocket, on this client's server unless `base_url` is given."""

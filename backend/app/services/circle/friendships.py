@@ -95,7 +95,7 @@ async def block_member(db: AsyncSession, runtime: Runtime, user_id: UUID, other_
 
 
 async def unblock_member(db: AsyncSession, runtime: Runtime, user_id: UUID, other_id: UUID) -> None:
-    """The two users become strangers."""
+    """Deletes the pair's row, so an earlier friendship is not restored."""
     await require_member(db, user_id)
     friendship = await _lock_friendship(db, user_id, other_id)
     if _is_blocked_by(friendship, user_id):

@@ -10,8 +10,7 @@ from app.schemas.foods import MAX_NAME_LENGTH
 def build_shared_meal(meal: Meal, owner: User, reaction: Emoji | None = None) -> SharedMeal:
     foods = []
     for food in meal.foods:
-        # Until its first estimate, an added food has no numbers and its name is raw text.
-        if food.has_portion or food.status == "ready":
+        if not food.is_unresolved:
             shared_food = SharedFood.model_validate(food)
             if food.catalog_name is None:
                 shared_food.name = _redact_description(food.name, meal)
