@@ -23,6 +23,9 @@ from tests.estimator.helpers import get_kcal, get_names, get_only_food
         ("2 tbsp roasted red pepper hummus", "Hummus"),
         ("a can of diet orange soda", "Diet soda"),
         ("For a sweet treat, I happily enjoyed a juicy pear.", "Pear"),
+        ("3 slices dominos pepperoni", "Domino's pepperoni pizza"),
+        ("tuna on whole wheat", "Tuna sandwich"),
+        ("ham on rye", "Ham sandwich"),
         ("a pear, my favorite fruit", "Pear"),
     ],
 )
@@ -51,6 +54,12 @@ def test_keyword_inside_a_name_does_not_split_it(description, name):
     ("description", "names"),
     [
         ("chicken, rice and broccoli", ["Chicken", "White rice", "Broccoli"]),
+        ("smoothie - mango, spinach, yogurt", ["Mango", "Spinach", "Yogurt"]),
+        ("100 g chicken - rice", ["Chicken", "White rice"]),
+        ("mcdonalds big mac meal medium", ["Big Mac", "French fries", "Soda"]),
+        ("a whopper combo with diet coke", ["Whopper", "Diet cola", "French fries"]),
+        ("for my evening meal, a whopper", ["Whopper"]),
+        ("150 g chicken with rice", ["Chicken", "White rice"]),
         ("coffee and cake", ["Coffee", "Cake"]),
         ("bread with banana", ["Bread", "Banana"]),
         ("salad with chicken", ["Salad", "Chicken"]),

@@ -35,6 +35,8 @@ from tests.estimator.helpers import get_names, get_only_food
         ("twenty five almonds", 25, "piece"),
         ("3 egg omelet", 3, "egg"),
         ("a fun size snickers", 1, "fun size"),
+        ("🍕🍕", 2, "slice"),
+        ("3 pizza", 3, "slice"),
         ("half a pizza", 0.5, "pizza"),
         ("a whole pizza", 1, "whole"),
     ],

@@ -44,6 +44,8 @@ def _insert_food_name(answer: str, name: str, lexicon: Lexicon) -> str:
     """Turn "2 cups with pesto" into "2 cups Pasta with pesto", and "normal" into a size."""
     tokens = lexicon.tokenize(answer)
     connectors = [token for token in tokens if token.kind is Kind.CONNECTOR]
-    end = next((token.start for token in connectors if token.text == Link.WITH), len(answer))
+    end = next(
+        (token.start for token in connectors if token.text in (Link.WITH, "on")), len(answer)
+    )
     size = "medium" if any(token.text in _REGULAR_WORDS for token in tokens) else ""
     return f"{answer[:end].rstrip(' .!?')} {size} {name} {answer[end:]}"

@@ -67,6 +67,12 @@ def _group_mentions(mentions: Sequence[Mention]) -> list[tuple[Mention, list[Men
     groups: list[tuple[Mention, list[Mention]]] = []
     link = Link.STOP
     for mention in mentions:
+        if mention.link is Link.LIST:
+            is_recipe = bool(groups) and _has_ingredients(groups[-1][0].food)
+            mention = replace(
+                mention,
+                link=Link.INSIDE if is_recipe and not mention.quantity.has_article else Link.COMMA,
+            )
         link = _inherit_link(mention, link)
         has_host = bool(groups) and groups[-1][0].link is not Link.NOT
         if has_host and link in (Link.FROM, Link.OR) and not mention.quantity.has_amount:
@@ -77,6 +83,10 @@ def _group_mentions(mentions: Sequence[Mention]) -> list[tuple[Mention, list[Men
             groups.append((replace(mention, link=link), []))
             link = mention.inner_link or link
     return groups
+
+
+def _has_ingredients(food: Food) -> bool:
+    return food.group.name in (*_BLENDED_GROUPS, "salad", "sandwich", "burrito")
 
 
 def _compose_dish(main: Mention, dependents: Sequence[Mention]) -> list[Item]:
@@ -117,13 +127,17 @@ def _build_addition(mention: Mention, host: Item) -> Item:
 
 
 def _is_recipe_title(host: Item, additions: Sequence[Item]) -> bool:
-    """Return whether the measured additions make up the dish: "smoothie with 1 banana and..."."""
-    measured_kcal = [item.kcal for item in additions if item.mention.quantity.has_amount]
+    """Return whether the additions make up the dish: "smoothie made with mango and yogurt"."""
+    ingredient_kcal = [
+        item.kcal
+        for item in additions
+        if item.mention.quantity.has_amount or item.mention.link is Link.INSIDE
+    ]
     return (
         host.food.group.name in _BLENDED_GROUPS
-        and not host.mention.quantity.has_amount
-        and len(measured_kcal) > 1
-        and sum(measured_kcal) >= host.kcal / 2
+        and not (host.mention.quantity.has_amount or host.mention.quantity.size)
+        and len(ingredient_kcal) > 1
+        and sum(ingredient_kcal) >= host.kcal / 2
     )
 
 
@@ -175,7 +189,8 @@ def _is_part(item: Item, host: Item) -> bool:
     if quantity.count:
         included_grams = host.food.recipe_shares.get(item.food.name, 0) * host.serving.grams
         return item.serving.grams <= MAX_PART_EXCESS * included_grams
-    if mention.link is Link.INSIDE and (host_quantity.measure or host_quantity.unit == "cup"):
+    is_sized = host_quantity.measure or host_quantity.unit == "cup"
+    if mention.link is Link.INSIDE and (is_sized or host.food.group.name in _BLENDED_GROUPS):
         return True
     is_weighed_dish = host_quantity.measure and host.food.group.role is Role.DISH
     if is_weighed_dish and item.food.group.role is Role.FILLING and not quantity.has_article:

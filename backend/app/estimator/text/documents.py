@@ -55,11 +55,13 @@ STOP_STEMS = _PREPOSITIONS | stem_words(
             ".",
             ";",
             ":",
+            "-",
             "(",
             ")",
         }
     )
 )
+_CHAIN_PREFIXES = tuple(vocabulary.CHAIN_NAMES)
 _UNSPECIFIED = re.compile(r"NFS|NS as to")
 
 
@@ -100,7 +102,8 @@ def build_documents(food: Food) -> Iterator[Document]:
 
 
 def _build_alias_documents(food: Food) -> Iterator[Document]:
-    analyses = [_analyze_segment(name) for name in (food.name, *food.aliases)]
+    names = (food.name, *food.aliases)
+    analyses = [_analyze_segment(name) for name in names]
     modifiers = {
         term for terms, _ in analyses for term in terms if term in MODIFIER_STEMS
     } - STRONG_STEMS
@@ -113,6 +116,8 @@ def _build_alias_documents(food: Food) -> Iterator[Document]:
             term: ALIAS_MODIFIER_PENALTY if term in MODIFIER_STEMS else ALIAS_PENALTY
             for term in terms
         }
+        if len(terms) > 2 and names[index].lower().replace("'", "").startswith(_CHAIN_PREFIXES):
+            penalties[terms[-1]] = MINOR_PENALTY  # "Domino's pepperoni" is a pizza.
         yield Document(food, ALIAS_PRIOR if index else 0, penalties, order_terms, optional_terms)
 
 

@@ -5,6 +5,7 @@ from dataclasses import replace
 
 from app.estimator.catalog.food import Dataset
 from app.estimator.text import vocabulary
+from app.estimator.text.combos import expand_combos
 from app.estimator.text.composition import Item, Meal, compose_meal
 from app.estimator.text.lexicon import Lexicon
 from app.estimator.text.matching import Mention, match_phrases
@@ -27,7 +28,7 @@ def find_mentions(text: str, lexicon: Lexicon) -> tuple[list[Mention], list[str]
         return [Mention(food, Link.STOP, Quantity(), tuple(tokens), quality=1)], []
     matches = match_phrases(split_phrases(tokens), lexicon)
     unmatched_text = [text[words[0].start : words[-1].end] for words in matches.unmatched]
-    return matches.mentions, list(dict.fromkeys(unmatched_text))
+    return list(expand_combos(matches.mentions, lexicon)), list(dict.fromkeys(unmatched_text))
 
 
 def parse_food(name: str, lexicon: Lexicon) -> Item:

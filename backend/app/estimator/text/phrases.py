@@ -17,6 +17,8 @@ class Link(StrEnum):
     """How a phrase follows the previous one, weakest first. Values are connector keys."""
 
     COMMA = "comma"
+    LIST = "list"
+    """A dash or colon: the ingredients of a dish follow, or else further foods."""
     AND = "and"
     OR = "or"
     FROM = "from"
@@ -29,7 +31,8 @@ class Link(StrEnum):
 
 
 ATTACHING_LINKS = (Link.WITH, Link.INSIDE)
-_PARENTHESIS_LINKS = {"open": Link.INSIDE, "close": Link.COMMA}
+_REMARK_LINKS = (Link.COMMA, Link.LIST, Link.INSIDE)
+_CONNECTOR_LINKS = {"on": Link.WITH, "open": Link.INSIDE, "close": Link.COMMA}
 
 
 @dataclass(frozen=True, slots=True)
@@ -40,6 +43,8 @@ class Phrase:
     """Nouns, modifiers and the units that follow a noun ("protein bar"), in order."""
     remarks: tuple[Token, ...] = ()
     """Modifiers from following phrases that have no noun: "chicken, grilled"."""
+    is_base: bool = False
+    """True after "on"."""
 
     @property
     def nouns(self) -> list[Token]:
@@ -59,7 +64,10 @@ def _split_runs(tokens: Sequence[Token]) -> Iterator[tuple[Link, list[Token]]]:
     for index, token in enumerate(tokens):
         if token.kind is Kind.CONNECTOR:
             yield link, run
-            link, run = _PARENTHESIS_LINKS.get(token.text) or Link(token.text), []
+            link, run = (
+                _CONNECTOR_LINKS.get(token.text) or Link(token.text),
+                [token] if token.text == "on" else [],
+            )
             continue
         if _starts_new_food(run, tokens[index:]):
             yield link, run
@@ -127,7 +135,10 @@ def _build_phrase(link: Link, run: Sequence[Token]) -> Phrase:
             quantity_tokens.append(token)
             if token.text in _FORM_UNITS:
                 words.append(replace(token, kind=Kind.MODIFIER))
-    return Phrase(link, parse_quantity(quantity_tokens), tuple(words))
+    is_base = bool(run) and run[0].kind is Kind.CONNECTOR
+    if is_base and len(words) == 1 and words[0].text in vocabulary.BREAD_KINDS:
+        words.append(replace(words[0], kind=Kind.NOUN, text="bread"))
+    return Phrase(link, parse_quantity(quantity_tokens), tuple(words), is_base=is_base)
 
 
 def _is_trailing_unit(run: Sequence[Token], index: int) -> bool:
@@ -167,7 +178,7 @@ def _is_remark(phrase: Phrase, previous: Phrase, following: Sequence[Phrase]) ->
     if phrase.quantity.has_article:
         return False
     if phrase.quantity.is_stated:
-        if phrase.link not in (Link.COMMA, Link.INSIDE):
+        if phrase.link not in _REMARK_LINKS:
             return False
         return not previous.quantity.has_amount or following[0].link is not Link.COMMA
     return phrase.link is not Link.STOP
@@ -176,7 +187,7 @@ def _is_remark(phrase: Phrase, previous: Phrase, following: Sequence[Phrase]) ->
 def _prepend(earlier: Phrase, phrase: Phrase) -> Phrase:
     """Join a phrase without a noun to the next one: "a warm, crispy waffle"."""
     link = max(earlier.link, phrase.link, key=list(Link).index)
-    if phrase.link is Link.FROM:
+    if phrase.link in (Link.FROM, Link.LIST):
         link = earlier.link
     if phrase.link is Link.NOT and earlier.quantity.has_amount and len(phrase.words) > 1:
         return replace(earlier, words=phrase.words[1:])  # "2 no bake cookies"
@@ -192,7 +203,7 @@ def _append_remark(phrase: Phrase, remark: Phrase) -> Phrase:
     words = remark.words
     if remark.link is Link.NOT:
         words = tuple(replace(word, text=f"no_{word.stem}") for word in words)
-    is_restated = remark.quantity.measure or remark.link in (Link.COMMA, Link.STOP, Link.INSIDE)
+    is_restated = remark.quantity.measure or remark.link in (*_REMARK_LINKS, Link.STOP)
     quantity = replace(remark.quantity, has_article=False) if is_restated else Quantity()
     return replace(
         phrase, quantity=phrase.quantity.merge(quantity), remarks=(*phrase.remarks, *words)

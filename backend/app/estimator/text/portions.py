@@ -93,6 +93,12 @@ def _find_named_unit(mention: Mention) -> str | None:
     units = {stem_word(unit): unit for unit in mention.food.portions}
     if mention.words and mention.words[0].text == "whole" and "whole" in mention.food.portions:
         return "whole"
+    if (
+        (mention.quantity.count or 1) > 1
+        and not mention.is_plural
+        and "whole" in mention.food.portions
+    ):
+        return None  # "2 pizzas" are whole, but "2 pizza" are slices.
     for word in reversed(mention.words):
         if word.stem in units and (mention.quantity.is_stated or word.kind is Kind.UNIT):
             return units[word.stem]

@@ -2,6 +2,7 @@
 
 from collections.abc import Sequence
 from dataclasses import replace
+from itertools import pairwise
 
 from app.estimator.catalog.food import Role
 from app.estimator.text import vocabulary
@@ -10,6 +11,7 @@ from app.estimator.text.index import Match
 from app.estimator.text.lexicon import Lexicon
 from app.estimator.text.phrases import ATTACHING_LINKS, Link, Phrase
 from app.estimator.text.search import HEAD_WEIGHT, find_head, find_match
+from app.estimator.text.tokens import Kind
 from app.estimator.text.words import stem_words
 
 MAX_JOINED_PHRASES = 5
@@ -26,11 +28,33 @@ JOIN_BONUSES = {
 DISH_JOIN_BONUS = 0.45
 WEIGHED_JOIN_BONUS = 0.5
 
+_PROTEIN_GROUPS = ("cold_cut", "bacon", "cheese", "poultry", "fish", "steak")
 FILLED_DISH_STEMS = stem_words(vocabulary.FILLED_DISHES)
 
 
 def find_spans(phrases: Sequence[Phrase], lexicon: Lexicon) -> list[Sequence[Phrase]]:
-    return _choose_spans(_join_fillings(phrases, lexicon), lexicon)
+    return _choose_spans(_join_fillings(_name_sandwiches(phrases, lexicon), lexicon), lexicon)
+
+
+def _name_sandwiches(phrases: Sequence[Phrase], lexicon: Lexicon) -> list[Phrase]:
+    """Read "turkey on rye" as "turkey sandwich on rye"."""
+    named = list(phrases)
+    for index, (filling, base) in enumerate(pairwise(phrases)):
+        if (
+            base.is_base
+            and not (base.quantity.has_amount or filling.quantity.has_amount)
+            and base.nouns[-1].text != "toast"
+            and _find_group_name(base, lexicon) == "bread"
+            and _find_group_name(filling, lexicon) in _PROTEIN_GROUPS
+        ):
+            sandwich = replace(filling.words[-1], kind=Kind.NOUN, text="sandwich")
+            named[index] = replace(filling, words=(*filling.words, sandwich))
+    return named
+
+
+def _find_group_name(phrase: Phrase, lexicon: Lexicon) -> str | None:
+    match = find_match([phrase], lexicon)
+    return match.document.food.group.name if match else None
 
 
 def _join_fillings(phrases: Sequence[Phrase], lexicon: Lexicon) -> list[Phrase]:
@@ -63,7 +87,7 @@ def _choose_spans(phrases: Sequence[Phrase], lexicon: Lexicon) -> list[Sequence[
         options = []
         for start in range(end - 1, max(end - MAX_JOINED_PHRASES, 0) - 1, -1):
             span = phrases[start:end]
-            if len(span) > 1 and not _can_join(span[0], span[1]):
+            if len(span) > 1 and not _can_join(span[0], span[1], lexicon):
                 break
             match = find_match(span, lexicon)
             if len(span) == 1 or (match and not _is_plain_list(span) and _has_head(span, match)):
@@ -74,8 +98,21 @@ def _choose_spans(phrases: Sequence[Phrase], lexicon: Lexicon) -> list[Sequence[
     return best[-1][1]
 
 
-def _can_join(first: Phrase, second: Phrase) -> bool:
-    if second.link is Link.STOP or second.quantity.has_amount or first.link is Link.NOT:
+def _can_join(first: Phrase, second: Phrase, lexicon: Lexicon) -> bool:
+    if (
+        first.quantity.measure
+        and second.link is Link.WITH
+        and (
+            _find_group_name(first, lexicon) in _PROTEIN_GROUPS
+            and _find_group_name(second, lexicon) in ("grain", "potato")
+        )
+    ):
+        return False  # The weight in "150 g chicken with rice" is that of the chicken.
+    if (
+        second.link in (Link.STOP, Link.LIST)
+        or second.quantity.has_amount
+        or first.link is Link.NOT
+    ):
         return False
     return second.link in (*ATTACHING_LINKS, Link.FROM) or not second.quantity.is_stated
 

@@ -21,6 +21,7 @@ FILLED_DISHES: frozenset[str] = frozenset(_words["filled_dishes"])
 PLURAL_ONLY_WORDS: frozenset[str] = frozenset(_words["plural_only_words"])
 CLASS_WORDS: frozenset[str] = frozenset(_words["class_words"])
 CHAIN_NAMES: frozenset[str] = frozenset(_words["chain_names"])
+BREAD_KINDS: frozenset[str] = frozenset(_words["bread_kinds"])
 PLAIN_WORDS: frozenset[str] = frozenset(_words["plain_words"])
 CONNECTORS: Mapping[str, list[str]] = _words["connectors"]
 FOOD_SYNONYMS: Mapping[str, list[str]] = _words["synonyms"]

@@ -21,8 +21,8 @@ _WORD_PATTERN = re.compile(
     | (?<=\d\ )(?-i:(?P<tablespoon>T)|(?P<teaspoon>t))(?=\ )(?!\ bone)
     | [^\W\d_¼-¾⅐-⅞]+(?:['’][^\W\d_]+)*
     | (?P<range>(?<=\d)\ ?[-–]\ ?(?=\d))
-    | (?P<separator>\ [-–]\ | [—•|])
-    | (?P<line>\n)
+    | (?P<separator>\ [-–]\ | —)
+    | (?P<line>[\n•|])
     | [,.;:!?&+/×"()\[\]] | (?P<emoji>[\u2615\U0001F300-\U0001FAFF])(?P=emoji)*
     """,
     re.VERBOSE | re.IGNORECASE,
@@ -30,7 +30,7 @@ _WORD_PATTERN = re.compile(
 _GROUP_TEXTS = {
     "time": "",
     "range": "to",
-    "separator": ",",
+    "separator": "-",
     "line": ";",
     "tablespoon": "tbsp",
     "teaspoon": "tsp",
