@@ -1,10 +1,6 @@
 import { sendRequest } from './client';
 import type { Profile, Schemas } from './types';
 
-export function fetchProfile(): Promise<Profile> {
-  return sendRequest({ url: '/me' });
-}
-
 export function updateProfile(data: Schemas['ProfileUpdate']): Promise<Profile> {
   return sendRequest({ method: 'PATCH', url: '/me', data });
 }

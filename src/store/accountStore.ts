@@ -14,8 +14,6 @@ import { requestSync } from '../sync/engine';
 import { findLocalProfile } from '../sync/localViews';
 import type { LocalDate } from '../utils/dates';
 
-export { previewGuide } from '../api/guides';
-
 interface AccountState {
   /** Null only before the first sign-in, since closing screens still read it after a sign-out. */
   profile: Profile | null;
@@ -58,6 +56,10 @@ export function getProfile(): Profile {
 
 export function useProfile(): Profile {
   return useAccountStore(selectProfile);
+}
+
+export function useIsHistoryComplete(): boolean {
+  return useAccountStore((state) => state.download === 'complete');
 }
 
 /** The guide that `date` had, or null for a date before the first guide. */

@@ -30,10 +30,10 @@ function getStepSize(amount: number, unit: string): number {
 
 /** The next round amount in `direction`. An amount with no positive one below it is unchanged. */
 export function stepAmount(amount: number, unit: string, direction: 1 | -1): number {
-  const nudgedAmount = amount + direction * 1e-6;
-  const stepSize = getStepSize(nudgedAmount, unit);
+  const offsetAmount = amount + direction * 1e-6;
+  const stepSize = getStepSize(offsetAmount, unit);
   const round = direction === 1 ? Math.ceil : Math.floor;
-  const nextAmount = round(nudgedAmount / stepSize) * stepSize;
+  const nextAmount = round(offsetAmount / stepSize) * stepSize;
   return nextAmount > 0 ? nextAmount : amount;
 }
 

@@ -1,7 +1,7 @@
 import { getCalendars } from 'expo-localization';
 import { parseNumber } from './numbers';
 
-export type DayPeriod = 'AM' | 'PM';
+type DayPeriod = 'AM' | 'PM';
 
 /** A time as a form holds it. `period` is null on a 24-hour clock. */
 export interface ClockFields {

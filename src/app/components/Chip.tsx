@@ -1,5 +1,6 @@
 import type { PropsWithChildren } from 'react';
 import { View } from 'react-native';
+import { useIsNarrow } from '../hooks/useIsNarrow';
 import { createStyles, radii, sizes, spacing } from '../styles/theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -20,6 +21,7 @@ interface ChipProps {
 
 export function Chip({ label, icon, variant = 'tonal', isSelected, ...props }: ChipProps) {
   const styles = useStyles();
+  const isNarrow = useIsNarrow();
   const appearance = isSelected ? 'selected' : variant;
   return (
     <Touchable
@@ -28,7 +30,7 @@ export function Chip({ label, icon, variant = 'tonal', isSelected, ...props }: C
       style={[styles.touchTarget, props.disabled && styles.disabled]}
       {...props}
     >
-      <View style={[styles.chip, styles[appearance]]}>
+      <View style={[styles.chip, isNarrow && styles.narrowChip, styles[appearance]]}>
         {icon && <Icon name={icon} size={16} color={LABEL_COLORS[appearance]} />}
         <Text variant="captionStrong" color={LABEL_COLORS[appearance]} style={styles.label}>
           {label}
@@ -88,6 +90,8 @@ const useStyles = createStyles(({ colors }) => ({
     paddingVertical: spacing.xs,
     borderRadius: radii.pill,
   },
+  // Keeps the four meal slots on one line.
+  narrowChip: { paddingHorizontal: 9 },
   label: { flexShrink: 1 },
   disabled: { opacity: 0.45 },
   tonal: { backgroundColor: colors.primaryContainer },

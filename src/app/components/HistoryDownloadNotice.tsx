@@ -1,11 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { useAccountStore } from '../../store/accountStore';
+import { useIsHistoryComplete } from '../../store/accountStore';
 import { useIsOffline } from '../../store/syncStore';
 import { Notice } from './Notice';
-
-export function useIsHistoryComplete(): boolean {
-  return useAccountStore((state) => state.download === 'complete');
-}
 
 /** Renders nothing once the first download of the account is complete. */
 export function HistoryDownloadNotice() {

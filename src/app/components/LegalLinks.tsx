@@ -1,10 +1,10 @@
-import { useNavigation } from '@react-navigation/native';
 import { openURL } from 'expo-linking';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { getServices } from '../../services/registry';
 import { spacing } from '../styles/theme';
 import { Button } from './Button';
+import { SourcesButton } from './SourcesButton';
 
 export function openLegalPage(page: 'terms' | 'privacy' | 'support'): void {
   void openURL(`${getServices().apiUrl}/${page}`);
@@ -12,7 +12,7 @@ export function openLegalPage(page: 'terms' | 'privacy' | 'support'): void {
 
 export function LegalLinks({ includesSources = false }: { includesSources?: boolean }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+
   return (
     <View style={styles.row}>
       <Button
@@ -27,14 +27,7 @@ export function LegalLinks({ includesSources = false }: { includesSources?: bool
         label={t('common.legal.privacy')}
         onPress={() => openLegalPage('privacy')}
       />
-      {includesSources && (
-        <Button
-          variant="subtle"
-          isCompact
-          label={t('common.legal.sources')}
-          onPress={() => navigation.navigate('Sources')}
-        />
-      )}
+      {includesSources && <SourcesButton variant="subtle" />}
     </View>
   );
 }

@@ -4,6 +4,7 @@ import type { StackScreenProps } from '@react-navigation/stack';
 import type { Member } from '../../api/circle';
 import type { WeightEntry } from '../../api/types';
 import type { MealDraft, MealPlacement } from '../../store/mealActions';
+import type { MealInput } from '../components/meals/InputCard';
 
 export type TabParamList = {
   Today: undefined;
@@ -28,7 +29,7 @@ export type RootStackParamList = {
   TypeMeal: Partial<MealPlacement> | undefined;
   Capture: Partial<MealPlacement> | undefined;
   /** With `mealId`, gives numbers to that failed or rejected meal instead of creating one. */
-  ManualMeal: (Partial<MealPlacement> & { name?: string; mealId?: string }) | undefined;
+  ManualMeal: (Partial<MealPlacement> & { draftInput?: MealInput; mealId?: string }) | undefined;
   FriendMeal: { mealId: string };
   ReportMember: Member;
   MealDetail: { mealId: string };

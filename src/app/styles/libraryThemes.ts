@@ -1,6 +1,6 @@
 import { DefaultTheme, type Theme as NavigationTheme } from '@react-navigation/native';
 import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
-import { fonts, type Theme } from './theme';
+import { fonts, type Theme, typography } from './theme';
 
 const paperFonts = configureFonts({
   config: { fontFamily: fonts.medium, fontWeight: 'normal', letterSpacing: 0 },
@@ -10,7 +10,14 @@ export function createPaperTheme({ isDark, colors }: Theme): MD3Theme {
   const baseTheme = isDark ? MD3DarkTheme : MD3LightTheme;
   return {
     ...baseTheme,
-    fonts: { ...paperFonts, labelLarge: { ...paperFonts.labelLarge, fontFamily: fonts.bold } },
+    fonts: {
+      ...paperFonts,
+      labelLarge: { ...paperFonts.labelLarge, fontFamily: fonts.bold },
+      // The calendar's title, month name and day numbers.
+      labelMedium: { ...paperFonts.labelMedium, fontFamily: fonts.display },
+      titleSmall: { ...paperFonts.titleSmall, fontFamily: fonts.bold },
+      bodySmall: { ...paperFonts.bodySmall, ...typography.bodyStrong },
+    },
     colors: {
       ...baseTheme.colors,
       // Paper also uses `primary` for text, where the mint fill lacks contrast.

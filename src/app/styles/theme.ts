@@ -1,10 +1,11 @@
 import {
+  Appearance,
   type ImageStyle,
   StyleSheet,
   type TextStyle,
-  useColorScheme,
   type ViewStyle,
 } from 'react-native';
+import { create } from 'zustand';
 import { usePreferencesStore } from '../../store/preferencesStore';
 
 const sharedColors = {
@@ -48,7 +49,7 @@ const lightColors = {
 };
 
 export type ColorName = keyof typeof lightColors;
-export type Colors = Record<ColorName, string>;
+type Colors = Record<ColorName, string>;
 
 const darkColors: Colors = {
   ...sharedColors,
@@ -132,9 +133,15 @@ export const darkTheme: Theme = {
   },
 };
 
+/** Shared by all components, so that they switch together. `useColorScheme` subscribes each one. */
+const useSystemScheme = create(() => ({ scheme: Appearance.getColorScheme() }));
+Appearance.addChangeListener(({ colorScheme }) =>
+  useSystemScheme.setState({ scheme: colorScheme }),
+);
+
 export function useTheme(): Theme {
   const preference = usePreferencesStore((state) => state.theme);
-  const systemScheme = useColorScheme();
+  const systemScheme = useSystemScheme((state) => state.scheme);
   const scheme = preference === 'system' ? systemScheme : preference;
   return scheme === 'dark' ? darkTheme : lightTheme;
 }

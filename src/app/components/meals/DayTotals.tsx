@@ -8,11 +8,12 @@ import { formatNumber } from '../../../utils/numbers';
 import { sumMeals } from '../../../utils/nutrients';
 import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useIsNarrow } from '../../hooks/useIsNarrow';
-import { sizes, spacing } from '../../styles/theme';
+import { radii, sizes, spacing } from '../../styles/theme';
 import { Card } from '../Card';
 import { HeroCard } from '../HeroCard';
 import { Icon } from '../Icon';
 import { ProgressBar, ProgressRing } from '../Progress';
+import { Skeleton } from '../Skeleton';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 import { NUTRIENT_COLORS } from './NutrientGrid';
@@ -43,6 +44,15 @@ export function DayTotals({ meals, date }: DayTotalsProps) {
           guideGrams={guide?.fiberG ?? DEFAULT_FIBER_GUIDE_G}
         />
       </Card>
+    </View>
+  );
+}
+
+export function DayTotalsSkeleton() {
+  return (
+    <View style={styles.container}>
+      <Skeleton height={144} borderRadius={radii.hero} />
+      <Skeleton height={80} />
     </View>
   );
 }

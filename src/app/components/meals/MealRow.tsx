@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View, type ViewStyle } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { i18n } from '../../../i18n';
 import type { LocalMeal } from '../../../store/mealQueries';
@@ -22,6 +22,15 @@ import { MealThumbnail } from './MealThumbnail';
 /** With one line of each label, for a skeleton. */
 export const MEAL_ROW_HEIGHT = 76;
 
+/** The layout of a card with a thumbnail, labels and a trailing element. */
+export const mealRowStyle = {
+  flexDirection: 'row',
+  alignItems: 'center',
+  gap: spacing.md,
+  padding: 10,
+  paddingRight: 14,
+} as const satisfies ViewStyle;
+
 export function MealRow({ meal }: { meal: LocalMeal }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -35,7 +44,7 @@ export function MealRow({ meal }: { meal: LocalMeal }) {
       <Card
         testID="meal-row"
         onPress={() => navigation.navigate('MealDetail', { mealId: meal.id })}
-        style={[styles.row, isNarrow && styles.narrowRow]}
+        style={[mealRowStyle, isNarrow && styles.narrowRow]}
       >
         <MealThumbnail meal={meal} />
         <View style={styles.labels}>
@@ -104,13 +113,6 @@ function StateIndicator({ state }: { state: MealState }) {
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    padding: 10,
-    paddingRight: 14,
-  },
   narrowRow: { gap: spacing.sm, paddingRight: spacing.md },
   labels: { flex: 1, gap: 1 },
   totals: { alignItems: 'flex-end' },

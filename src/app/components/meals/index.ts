@@ -1,4 +1,4 @@
-export { DayTotals } from './DayTotals';
+export { DayTotals, DayTotalsSkeleton } from './DayTotals';
 export { FoodRow } from './FoodRow';
 export { KcalText } from './KcalText';
 export { formatDay, formatSlotAndTime, getMealTitle } from './labels';

@@ -5,13 +5,14 @@ import { canReestimate } from '../../../store/allowance';
 import { addFood } from '../../../store/mealActions';
 import { Button, Screen, StackHeader, TextField } from '../../components';
 import { NutrientFields } from '../../components/meals/NutrientFields';
-import { saveChange, useSubmission } from '../../components/meals/saving';
+import { saveChange } from '../../components/meals/saving';
 import {
   convertToName,
   type NutrientTexts,
   parseNutrients,
 } from '../../components/meals/validation';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useSubmission } from '../../hooks/useSubmission';
 import type { ScreenProps } from '../../navigation/types';
 
 export function AddFoodScreen({ navigation, route }: ScreenProps<'AddFood'>) {

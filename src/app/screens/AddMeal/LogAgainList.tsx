@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useAccountStore } from '../../../store/accountStore';
+import { useIsHistoryComplete } from '../../../store/accountStore';
 import type { MealPlacement } from '../../../store/mealActions';
 import { type LocalMeal, useMeals } from '../../../store/mealQueries';
 import { useIsOffline } from '../../../store/syncStore';
@@ -11,10 +11,11 @@ import { selectRepeatableMeals } from '../../../utils/repeatableMeals';
 import { Card, Icon, SectionHeader, Skeleton, Text } from '../../components';
 import { getMealTitle, MealThumbnail } from '../../components/meals';
 import { formatNutrients } from '../../components/meals/labels';
-import { logMealAgain } from '../../components/meals/logAgain';
-import { MEAL_ROW_HEIGHT } from '../../components/meals/MealRow';
-import { useReturnToMeals, useSubmission } from '../../components/meals/saving';
-import { createStyles, radii, sizes, spacing } from '../../styles/theme';
+import { MEAL_ROW_HEIGHT, mealRowStyle } from '../../components/meals/MealRow';
+import { copyMealWithUndo } from '../../components/meals/saving';
+import { useReturnToMeals } from '../../hooks/useReturnToMeals';
+import { useSubmission } from '../../hooks/useSubmission';
+import { createStyles, radii, sizes } from '../../styles/theme';
 
 const HISTORY_DAY_COUNT = 60;
 
@@ -23,7 +24,7 @@ export function LogAgainList({ placement }: { placement: MealPlacement }) {
   const today = useToday();
   const returnToMeals = useReturnToMeals();
   const isOffline = useIsOffline();
-  const isDownloading = useAccountStore((state) => state.download !== 'complete') && !isOffline;
+  const isDownloading = !useIsHistoryComplete() && !isOffline;
   const { submit } = useSubmission();
   const { data: history } = useMeals({
     from: shiftLocalDate(today, -HISTORY_DAY_COUNT),
@@ -33,7 +34,7 @@ export function LogAgainList({ placement }: { placement: MealPlacement }) {
   const meals = selectRepeatableMeals(history, placement.slot);
 
   async function logAndClose(meal: LocalMeal): Promise<boolean> {
-    const isSaved = await logMealAgain(meal, placement);
+    const isSaved = await copyMealWithUndo(meal, placement);
     if (isSaved) returnToMeals(placement);
     return isSaved;
   }
@@ -61,7 +62,7 @@ function LogAgainRow({ meal, onPress }: { meal: LocalMeal; onPress: () => void }
     <Card
       aria-label={t('meals.add.logAgainLabel', { name, totals })}
       onPress={onPress}
-      style={styles.row}
+      style={mealRowStyle}
     >
       <MealThumbnail meal={meal} />
       <View style={styles.labels}>
@@ -78,13 +79,6 @@ function LogAgainRow({ meal, onPress }: { meal: LocalMeal; onPress: () => void }
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    padding: 10,
-    paddingRight: 14,
-  },
   labels: { flex: 1 },
   addIcon: {
     width: sizes.touchTarget,

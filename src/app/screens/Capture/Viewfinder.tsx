@@ -7,7 +7,7 @@ import { createStyles, radii, spacing, useTheme } from '../../styles/theme';
 const SHUTTER_SIZE = 76;
 const CORNER_SIZE = 36;
 const CORNER_WIDTH = 4;
-const CORNER_ROTATIONS = [
+const CORNER_POSITIONS = [
   { top: 0, left: 0, transform: [{ rotate: '0deg' }] },
   { top: 0, right: 0, transform: [{ rotate: '90deg' }] },
   { bottom: 0, right: 0, transform: [{ rotate: '180deg' }] },
@@ -22,7 +22,7 @@ export function Viewfinder({ hint, children }: PropsWithChildren<{ hint?: string
       {children}
       {hint ? (
         <View style={styles.overlay}>
-          {CORNER_ROTATIONS.map((position, index) => (
+          {CORNER_POSITIONS.map((position, index) => (
             <View key={index} style={[styles.corner, position]} />
           ))}
           <View style={styles.hint}>

@@ -3,21 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Friend, SharedMeal } from '../../../api/circle';
 import { useCircle } from '../../../store/circleQueries';
-import { copyMeal, deleteMeal } from '../../../store/mealActions';
 import { sumNutrients } from '../../../utils/nutrients';
-import {
-  Button,
-  Card,
-  EmptyState,
-  ListGroup,
-  Screen,
-  showUndoSnackbar,
-  StackHeader,
-  Text,
-} from '../../components';
+import { Button, Card, EmptyState, ListGroup, Screen, StackHeader, Text } from '../../components';
 import { FoodRow, KcalText, NutrientGrid } from '../../components/meals';
 import { joinLabels } from '../../components/meals/labels';
-import { saveChange, useSubmission } from '../../components/meals/saving';
+import { copyMealWithUndo } from '../../components/meals/saving';
+import { useSubmission } from '../../hooks/useSubmission';
 import type { ScreenProps } from '../../navigation/types';
 import { spacing } from '../../styles/theme';
 import { PhotoBanner, StatusBarScrim } from '../MealDetail/PhotoBanner';
@@ -100,22 +91,13 @@ function CopyButton({ meal }: { meal: SharedMeal }) {
   const navigation = useNavigation();
   const { submit } = useSubmission();
 
-  async function copyAndClose(): Promise<void> {
-    const mealId = await copyMeal(meal, { slot: meal.slot });
-    showUndoSnackbar(
-      t('circle.meal.copied', { name: meal.name }),
-      () => void saveChange(deleteMeal(mealId)),
-    );
-    navigation.goBack();
+  async function copyAndClose(): Promise<boolean> {
+    const isSaved = await copyMealWithUndo(meal, { slot: meal.slot });
+    if (isSaved) navigation.goBack();
+    return isSaved;
   }
 
-  return (
-    <Button
-      icon="add"
-      label={t('circle.meal.copy')}
-      onPress={() => submit(() => saveChange(copyAndClose()))}
-    />
-  );
+  return <Button icon="add" label={t('circle.meal.copy')} onPress={() => submit(copyAndClose)} />;
 }
 
 const styles = StyleSheet.create({

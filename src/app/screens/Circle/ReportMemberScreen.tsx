@@ -34,7 +34,7 @@ export function ReportMemberScreen({ route, navigation }: ScreenProps<'ReportMem
   const circle = useCircle();
   const [reason, setReason] = useState<Reason | null>(null);
   const [details, setDetails] = useState('');
-  const [isSubmitted, setIsSubmitted] = useState(false);
+  const [hasSubmitted, setHasSubmitted] = useState(false);
   const allowLeaving = useDiscardGuard(details.trim() !== '');
   const report = useMutation({ mutationFn: createReport });
 
@@ -50,7 +50,7 @@ export function ReportMemberScreen({ route, navigation }: ScreenProps<'ReportMem
   }
 
   function submitReport(): void {
-    setIsSubmitted(true);
+    setHasSubmitted(true);
     if (reason === null) return;
     report.mutate({ userId: member.id, reason, details }, { onSuccess: closeAfterReport });
   }
@@ -75,7 +75,7 @@ export function ReportMemberScreen({ route, navigation }: ScreenProps<'ReportMem
         </Text>
         <Text color="textSecondary">{t('circle.report.explanation')}</Text>
       </View>
-      <FieldMessage error={isSubmitted && !reason ? t('circle.report.reasonRequired') : null} />
+      <FieldMessage error={hasSubmitted && !reason ? t('circle.report.reasonRequired') : null} />
       <View role="radiogroup" aria-label={t('circle.report.reason')} style={styles.reasons}>
         {REASONS.map((value) => (
           <OptionCard

@@ -8,7 +8,7 @@ import { sumNutrients } from '../../../utils/nutrients';
 import { Chip, ChipRow, Text, Touchable } from '../../components';
 import { MealThumbnail } from '../../components/meals';
 import { formatNutrients } from '../../components/meals/labels';
-import { spacing } from '../../styles/theme';
+import { sizes, spacing } from '../../styles/theme';
 import { ReactionPicker } from './ReactionPicker';
 import { useReaction } from './useCircleAction';
 
@@ -75,5 +75,5 @@ const styles = StyleSheet.create({
   container: { gap: spacing.sm },
   row: { flexDirection: 'row', gap: spacing.md },
   content: { flex: 1, marginBottom: -spacing.xs },
-  labels: { minHeight: 44, justifyContent: 'center' },
+  labels: { minHeight: sizes.touchTarget, justifyContent: 'center' },
 });

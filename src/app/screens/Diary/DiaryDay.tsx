@@ -1,14 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useIsHistoryComplete } from '../../../store/accountStore';
 import type { LocalMeal } from '../../../store/mealQueries';
 import { useIsOffline } from '../../../store/syncStore';
 import type { LocalDate } from '../../../utils/dates';
 import { Button, EmptyState, SectionHeader, Skeleton } from '../../components';
-import { useIsHistoryComplete } from '../../components/HistoryDownloadNotice';
-import { DayTotals, formatDay, MealRow } from '../../components/meals';
+import { DayTotals, DayTotalsSkeleton, formatDay, MealRow } from '../../components/meals';
+import { MEAL_ROW_HEIGHT } from '../../components/meals/MealRow';
 import { useHasLargeText } from '../../hooks/useHasLargeText';
-import { radii, spacing } from '../../styles/theme';
+import { spacing } from '../../styles/theme';
 import { getDailyAverage } from './average';
 import { AverageCard } from './AverageCard';
 
@@ -57,7 +58,10 @@ export function DiaryDay({ meals, date, today, onSelect }: DiaryDayProps) {
         <MealRow key={meal.id} meal={meal} />
       ))}
       {dayMeals.length === 0 && isHistoryComplete ? (
-        <EmptyState icon="book" title={t(date === today ? 'diary.emptyToday' : 'diary.empty')}>
+        <EmptyState
+          icon="book"
+          title={t(date === today ? 'meals.today.emptyTitle' : 'diary.empty')}
+        >
           {addButton}
         </EmptyState>
       ) : (
@@ -71,11 +75,10 @@ export function DiaryDay({ meals, date, today, onSelect }: DiaryDayProps) {
 export function DiaryDaySkeleton() {
   return (
     <>
-      <Skeleton height={144} borderRadius={radii.hero} />
-      <Skeleton height={80} />
+      <DayTotalsSkeleton />
       <Skeleton height={28} width="45%" />
-      <Skeleton height={74} />
-      <Skeleton height={74} />
+      <Skeleton height={MEAL_ROW_HEIGHT} />
+      <Skeleton height={MEAL_ROW_HEIGHT} />
     </>
   );
 }

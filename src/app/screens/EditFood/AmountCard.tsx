@@ -34,7 +34,7 @@ export function AmountCard({ food, draft, resolvedDraft, amountError, onChange }
   const unit = draft.unit ?? food.unit;
   const units = [...new Set([food.unit, ...food.units.map((option) => option.unit)])];
 
-  function step(direction: 1 | -1): void {
+  function applyStep(direction: 1 | -1): void {
     playSelectionHaptic();
     onChange(stepDraftAmount(food, draft, direction));
   }
@@ -46,7 +46,7 @@ export function AmountCard({ food, draft, resolvedDraft, amountError, onChange }
           variant="neutral"
           icon="remove"
           label={t('meals.editFood.decrease')}
-          onPress={() => step(-1)}
+          onPress={() => applyStep(-1)}
         />
         <View style={styles.amount}>
           <TextInput
@@ -68,7 +68,7 @@ export function AmountCard({ food, draft, resolvedDraft, amountError, onChange }
           variant="neutral"
           icon="add"
           label={t('meals.editFood.increase')}
-          onPress={() => step(1)}
+          onPress={() => applyStep(1)}
         />
       </View>
       <Text variant="caption" align="center" aria-live="polite" style={styles.caption}>

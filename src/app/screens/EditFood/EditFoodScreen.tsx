@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { StackNavigationProp } from '@react-navigation/stack';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { limits } from '../../../api/generated/limits';
 import type { Food, Meal } from '../../../api/types';
 import { canReestimate } from '../../../store/allowance';
@@ -22,10 +22,11 @@ import {
 } from '../../components';
 import { NutrientFields } from '../../components/meals/NutrientFields';
 import { GRAM_NUTRIENTS } from '../../components/meals/NutrientGrid';
-import { deleteMealWithUndo, saveChange, useSubmission } from '../../components/meals/saving';
+import { deleteMealWithUndo, saveChange } from '../../components/meals/saving';
 import { useOpenMeal } from '../../components/meals/useOpenMeal';
 import type { NutrientTexts } from '../../components/meals/validation';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useSubmission } from '../../hooks/useSubmission';
 import type { RootStackParamList, ScreenProps } from '../../navigation/types';
 import { spacing } from '../../styles/theme';
 import { AmountCard } from './AmountCard';
@@ -61,7 +62,7 @@ function FoodForm({ meal, food }: { meal: Meal; food: Food }) {
     canReestimate(meal.id) ? 'meals.editFood.reestimate' : 'meals.editFood.reestimateLocked',
   );
 
-  function close(): true {
+  function closeForm(): true {
     allowLeaving();
     navigation.goBack();
     return true;
@@ -72,16 +73,16 @@ function FoodForm({ meal, food }: { meal: Meal; food: Food }) {
     setHasSubmitted(true);
     const result = resolveDraft(food, finalDraft);
     if (!result.isValid) return false;
-    if (Object.keys(result.update).length === 0) return close();
+    if (Object.keys(result.update).length === 0) return closeForm();
     if (result.needsEstimate && !canReestimate(meal.id)) {
       navigation.navigate('Paywall');
       return false;
     }
-    return (await saveChange(updateFood(meal.id, food.id, result.update))) && close();
+    return (await saveChange(updateFood(meal.id, food.id, result.update))) && closeForm();
   }
 
   /** Removing an estimate loses nothing of the user's, so only their own input is confirmed. */
-  async function remove(): Promise<boolean> {
+  async function confirmRemoval(): Promise<boolean> {
     const isConfirmed =
       !food.userEdited ||
       (await requestConfirmation({
@@ -90,7 +91,7 @@ function FoodForm({ meal, food }: { meal: Meal; food: Food }) {
         confirmLabel: t('meals.editFood.removeConfirm'),
         isDestructive: true,
       }));
-    return isConfirmed && (await saveChange(removeFood(meal.id, food.id))) && close();
+    return isConfirmed && (await saveChange(removeFood(meal.id, food.id))) && closeForm();
   }
 
   async function deleteMeal(): Promise<boolean> {
@@ -121,7 +122,7 @@ function FoodForm({ meal, food }: { meal: Meal; food: Food }) {
         error={hasSubmitted ? resolvedDraft.nameError : null}
       />
       {food.alternatives.length > 0 && !preview.numbersTyped && (
-        <View style={{ gap: spacing.xs }}>
+        <View style={styles.alternatives}>
           <Text variant="caption">{t('meals.editFood.alternatives')}</Text>
           <ChipRow>
             {food.alternatives.map((name) => (
@@ -160,7 +161,7 @@ function FoodForm({ meal, food }: { meal: Meal; food: Food }) {
         variant="subtle"
         icon="trash-outline"
         label={t('meals.editFood.remove')}
-        onPress={() => submit(isOnlyFood ? deleteMeal : remove)}
+        onPress={() => submit(isOnlyFood ? deleteMeal : confirmRemoval)}
       />
     </Screen>
   );
@@ -170,3 +171,5 @@ function formatNutrientTexts(food: Food): NutrientTexts {
   const gramTexts = GRAM_NUTRIENTS.map((key) => [key, formatNumberInput(food[key], 1)]);
   return { kcal: formatNumberInput(food.kcal, 0), ...Object.fromEntries(gramTexts) };
 }
+
+const styles = StyleSheet.create({ alternatives: { gap: spacing.xs } });

@@ -103,7 +103,7 @@ function WeightField({
       }}
       error={
         showsErrors && !hasValidWeight(draft)
-          ? t('guide.errors.weight', { ...getWeightRange(unit), unit: unitLabel })
+          ? t('weight.form.errors.outOfRange', { ...getWeightRange(unit), unit: unitLabel })
           : null
       }
     />

@@ -1,8 +1,7 @@
-import { keepPreviousData, skipToken, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Guide } from '../../../api/types';
-import { previewGuide } from '../../../store/accountStore';
+import { useGuidePreview } from '../../../store/guidePreview';
 import { formatNumber } from '../../../utils/numbers';
 import { EmptyState, Notice, Screen, Skeleton, StackHeader } from '../../components';
 import { describeApiError } from '../../errorMessages';
@@ -15,8 +14,9 @@ import {
   type GuideSection,
   isGuideEnabled,
 } from './guideDraft';
-import { GuideMathCard, GuideTargetsCard } from './GuideResult';
+import { GuideMathCard } from './GuideMathCard';
 import { GuideSwitch } from './GuideSwitch';
+import { GuideTargetsCard } from './GuideTargetsCard';
 import { InputRows } from './InputRows';
 import { SaveFooter } from './SaveFooter';
 import { SectionSheet } from './SectionSheet';
@@ -36,13 +36,7 @@ export function GuideReview({ draft, onChange, savedGuide, onSaved }: GuideRevie
   const [sheet, setSheet] = useState<{ section: GuideSection; showsErrors: boolean } | null>(null);
   const isEnabled = isGuideEnabled(draft);
   const inputs = isEnabled ? convertToInputs(draft) : null;
-  const preview = useQuery({
-    queryKey: ['guidePreview', inputs],
-    queryFn: inputs
-      ? async () => ({ ...(await previewGuide(inputs)), activityFactor: inputs.activity })
-      : skipToken,
-    placeholderData: keepPreviousData,
-  });
+  const preview = useGuidePreview(inputs);
   const result = inputs ? preview.data : undefined;
   const targets = result ?? (inputs ? savedGuide : undefined);
   const lossRestriction = getEffectiveGoal(draft) === draft.goal ? null : getLossRestriction(draft);

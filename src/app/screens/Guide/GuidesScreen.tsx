@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { shallow } from 'zustand/shallow';
-import { useAccountStore, useProfile } from '../../../store/accountStore';
+import { useAccountStore, useIsHistoryComplete, useProfile } from '../../../store/accountStore';
 import { Screen, showSnackbar, Skeleton, StackHeader } from '../../components';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import type { ScreenProps } from '../../navigation/types';
@@ -12,7 +12,7 @@ export function GuidesScreen({ navigation }: ScreenProps<'Guides'>) {
   const { t } = useTranslation();
   const { birthDate } = useProfile();
   const guide = useAccountStore((account) => account.guides[0]);
-  const isDownloaded = useAccountStore((account) => account.download === 'complete');
+  const isDownloaded = useIsHistoryComplete();
   // Only the edits are state, so a synchronized change neither replaces them nor is overwritten.
   const [edits, setEdits] = useState<Partial<GuideDraft>>({});
   const savedDraft = createDraft(birthDate, guide);

@@ -2,9 +2,11 @@ import { format } from 'date-fns';
 import { useTranslation } from 'react-i18next';
 import { parseLocalDate } from '../../../utils/dates';
 import { formatNumber } from '../../../utils/numbers';
-import { convertFromKilograms, convertToFeetAndInches } from '../../../utils/units';
+import { convertToFeetAndInches } from '../../../utils/units';
 import { ListGroup, ListRow } from '../../components';
+import { joinLabels } from '../../components/meals/labels';
 import { useUnits } from '../../hooks/useUnits';
+import { formatWeight } from '../Weight/formatWeight';
 import {
   getEffectiveGoal,
   type GuideDraft,
@@ -28,11 +30,7 @@ export function InputRows({ draft, onSelect }: InputRowsProps) {
       heightUnit === 'cm'
         ? t('common.quantity', { value: formatNumber(heightCm, 2), unit: t('common.units.cm') })
         : t('guide.body.imperialHeight', { feet, inches: formatNumber(inches, 2) });
-    const weight = t('common.quantity', {
-      value: formatNumber(convertFromKilograms(weightKg, weightUnit), 2),
-      unit: t(`common.units.${weightUnit}`),
-    });
-    return `${height} · ${weight}`;
+    return joinLabels(height, formatWeight(weightKg, weightUnit));
   }
 
   const { birthDate, sex, heightCm, weightKg, activity } = draft;

@@ -21,7 +21,7 @@ export function SectionSheet({
   showsErrors,
 }: SectionSheetProps) {
   const { t } = useTranslation();
-  const [wasSubmitted, setWasSubmitted] = useState(false);
+  const [hasSubmitted, setHasSubmitted] = useState(false);
   return (
     <Sheet isVisible onDismiss={onClose} title={t(`guide.sections.${section}.label`)}>
       <Text variant="caption">{t(`guide.sections.${section}.explanation`)}</Text>
@@ -29,11 +29,11 @@ export function SectionSheet({
         section={section}
         draft={draft}
         onChange={onChange}
-        showsErrors={showsErrors || wasSubmitted}
+        showsErrors={showsErrors || hasSubmitted}
       />
       <Button
         label={t('common.actions.done')}
-        onPress={() => (isSectionValid(draft, section) ? onClose() : setWasSubmitted(true))}
+        onPress={() => (isSectionValid(draft, section) ? onClose() : setHasSubmitted(true))}
       />
     </Sheet>
   );

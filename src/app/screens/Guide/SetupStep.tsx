@@ -2,7 +2,7 @@ import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import { Button, IconButton, ProgressBar, Screen, Text } from '../../components';
+import { Button, IconButton, ProgressBar, Screen, SourcesButton, Text } from '../../components';
 import { spacing } from '../../styles/theme';
 import { confirmDeletion, confirmSignOut } from '../Settings/accountActions';
 import {
@@ -50,12 +50,7 @@ export function SetupStep({ section, draft, onChange, onContinue }: SetupStepPro
       <View style={styles.progress}>
         <ProgressBar progress={stepNumber / (SECTIONS.length + 1)} />
       </View>
-      <Button
-        variant="link"
-        isCompact
-        label={t('common.legal.sources')}
-        onPress={() => navigation.navigate('Sources')}
-      />
+      <SourcesButton />
     </View>
   );
   const footer = isGuideEnabled(draft) ? (

@@ -10,7 +10,7 @@ export const ACTIVITY_FACTORS = {
   moderate: 1.55,
   high: 1.725,
 } as const;
-export const GOALS_KG_PER_WEEK = {
+const GOALS_KG_PER_WEEK = {
   maintain: 0,
   loseSlowly: -0.25,
   loseSteadily: -0.5,
@@ -23,7 +23,7 @@ export const MAX_AGE = 120;
 const ADULT_AGE = 18;
 const MIN_BMI_FOR_LOSS = 18.5;
 
-export type Activity = keyof typeof ACTIVITY_FACTORS;
+type Activity = keyof typeof ACTIVITY_FACTORS;
 export type Goal = keyof typeof GOALS_KG_PER_WEEK;
 export type GuideSection = (typeof SECTIONS)[number];
 

@@ -1,35 +1,46 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { limits } from '../../../api/generated/limits';
+import { useCircle } from '../../../store/circleQueries';
 import { createId, enterMealManually, logManualMeal } from '../../../store/mealActions';
 import { Button, FieldMessage, Screen, StackHeader, Text, TextField } from '../../components';
+import { InputCard } from '../../components/meals/InputCard';
 import { NutrientFields } from '../../components/meals/NutrientFields';
-import { saveChange, useReturnToMeals, useSubmission } from '../../components/meals/saving';
+import { saveChange } from '../../components/meals/saving';
 import { SlotPicker } from '../../components/meals/SlotPicker';
+import { useOpenMeal } from '../../components/meals/useOpenMeal';
 import { usePlacement } from '../../components/meals/usePlacement';
 import {
-  convertToName,
   type NutrientTexts,
   parseNutrients,
   validateName,
 } from '../../components/meals/validation';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useReturnToMeals } from '../../hooks/useReturnToMeals';
+import { useSubmission } from '../../hooks/useSubmission';
 import type { ScreenProps } from '../../navigation/types';
+
+function StoredInputCard({ mealId }: { mealId: string }) {
+  const meal = useOpenMeal(mealId);
+  return meal ? <InputCard isCompact meal={meal} /> : null;
+}
 
 export function ManualMealScreen({ navigation, route }: ScreenProps<'ManualMeal'>) {
   const { t } = useTranslation();
   const existingMealId = route.params?.mealId;
-  const initialName = convertToName(route.params?.name ?? '');
+  const draftInput = route.params?.draftInput;
+  const hasFriends = Boolean(useCircle()?.friends.length);
   const returnToMeals = useReturnToMeals();
   const { placement, placementLabel, isPastDay, setSlot } = usePlacement(route.params);
   const { isSubmitting, submit } = useSubmission();
   const [newMealId] = useState(createId);
-  const [name, setName] = useState(initialName);
+  // Never prefilled with the description, which is private, because friends see the name.
+  const [name, setName] = useState('');
   const [texts, setTexts] = useState<NutrientTexts>({ kcal: '' });
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const nameError = validateName(name);
   const { nutrients, errors } = parseNutrients(texts);
-  const allowLeaving = useDiscardGuard(name !== initialName || Object.values(texts).some(Boolean));
+  const allowLeaving = useDiscardGuard(name !== '' || Object.values(texts).some(Boolean));
 
   async function saveMeal(): Promise<boolean> {
     setHasSubmitted(true);
@@ -57,15 +68,17 @@ export function ManualMealScreen({ navigation, route }: ScreenProps<'ManualMeal'
       }
     >
       {isPastDay && <Text variant="eyebrow">{placementLabel}</Text>}
+      {draftInput && <InputCard isCompact meal={draftInput} />}
+      {existingMealId ? <StoredInputCard mealId={existingMealId} /> : null}
       <TextField
-        autoFocus={initialName === ''}
+        autoFocus
         label={t('meals.manual.name')}
         placeholder={t('meals.manual.namePlaceholder')}
         maxLength={limits.ManualEntry.name.maxLength}
         value={name}
         onChangeText={setName}
         error={hasSubmitted ? nameError : null}
-        hint={initialName && t('meals.manual.nameVisibility')}
+        hint={hasFriends ? t('meals.manual.nameVisibility') : undefined}
       />
       <NutrientFields
         texts={texts}

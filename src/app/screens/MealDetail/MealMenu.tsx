@@ -15,8 +15,7 @@ import {
   showSnackbar,
 } from '../../components';
 import { formatDay, getMealTitle } from '../../components/meals';
-import { logMealAgain } from '../../components/meals/logAgain';
-import { deleteMealWithUndo, saveChange } from '../../components/meals/saving';
+import { copyMealWithUndo, deleteMealWithUndo, saveChange } from '../../components/meals/saving';
 import { SlotPicker } from '../../components/meals/SlotPicker';
 import { RenameSheet } from './RenameSheet';
 
@@ -50,7 +49,7 @@ export function MealMenu({ meal }: { meal: LocalMeal }) {
     {
       icon: 'repeat',
       label: t('meals.menu.logAgain'),
-      onPress: () => logMealAgain(meal, { slot: getDefaultSlot(new Date()) }),
+      onPress: () => copyMealWithUndo(meal, { slot: getDefaultSlot(new Date()) }),
     },
   ];
   const actions: SheetAction[] = [

@@ -22,13 +22,13 @@ export function ProblemView({ meal }: { meal: LocalMeal }) {
   const hasFoods = meal.foods.length > 0;
   const isTemporary = problem === 'estimateFailed' || problem === 'rateLimited';
 
-  function retry(): void {
+  function retryEstimate(): void {
     if (isRejected) void saveChange(retryRejectedChange(meal.id));
     else void requestEstimate(() => retryMeal(meal.id));
   }
 
   function openManualEntry(): void {
-    navigation.navigate('ManualMeal', { mealId: meal.id, name: meal.name ?? meal.text ?? '' });
+    navigation.navigate('ManualMeal', { mealId: meal.id });
   }
 
   function openPaywall(): void {
@@ -45,7 +45,7 @@ export function ProblemView({ meal }: { meal: LocalMeal }) {
       {problem === 'subscriptionRequired' && (
         <Button label={t('meals.problems.subscribe')} onPress={openPaywall} />
       )}
-      {isTemporary && <Button label={t('meals.problems.retry')} onPress={retry} />}
+      {isTemporary && <Button label={t('meals.problems.retry')} onPress={retryEstimate} />}
       {!isRejected && <DescribeField meal={meal} />}
       {hasFoods ? (
         <Button
@@ -62,7 +62,7 @@ export function ProblemView({ meal }: { meal: LocalMeal }) {
         />
       )}
       {!isTemporary && !isRejected && (
-        <Button variant="link" label={t('meals.problems.retry')} onPress={retry} />
+        <Button variant="link" label={t('meals.problems.retry')} onPress={retryEstimate} />
       )}
     </>
   );

@@ -4,13 +4,13 @@ import type { Meal } from '../../../api/types';
 import { updateMeal } from '../../../store/mealActions';
 import { formatFraction } from '../../../utils/numbers';
 import { Button, Notice, SegmentedControl, Text } from '../../components';
+import { InputCard } from '../../components/meals/InputCard';
 import { saveChange } from '../../components/meals/saving';
 import { MealReactions } from '../Circle/MealReactions';
 import { ClosestFoods } from './ClosestFoods';
 import { listUncertainFoods } from './confidence';
 import { DescribeField } from './DescribeField';
 import { FoodList } from './FoodList';
-import { InputCard } from './InputCard';
 import { Section } from './Section';
 import { SummaryCard } from './SummaryCard';
 

@@ -18,21 +18,21 @@ export function RenameSheet({ meal, isVisible, onDismiss }: RenameSheetProps) {
   const { t } = useTranslation();
   const isDirty = useRef(false);
 
-  function close(): void {
+  function closeSheet(): void {
     isDirty.current = false;
     onDismiss();
   }
 
-  async function dismiss(): Promise<void> {
-    if (!isDirty.current || (await confirmDiscard())) close();
+  async function confirmDismissal(): Promise<void> {
+    if (!isDirty.current || (await confirmDiscard())) closeSheet();
   }
 
   async function saveName(name: string): Promise<void> {
-    if (await saveChange(updateMeal(meal.id, { name }))) close();
+    if (await saveChange(updateMeal(meal.id, { name }))) closeSheet();
   }
 
   return (
-    <Sheet isVisible={isVisible} onDismiss={dismiss} title={t('meals.menu.rename')}>
+    <Sheet isVisible={isVisible} onDismiss={confirmDismissal} title={t('meals.menu.rename')}>
       <NameForm
         initialName={meal.name ?? ''}
         onChange={(name) => (isDirty.current = name !== meal.name)}
@@ -54,7 +54,7 @@ function NameForm({ initialName, onChange, onSave }: NameFormProps) {
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const error = validateName(name);
 
-  function save(): void {
+  function submitName(): void {
     setHasSubmitted(true);
     if (!error) onSave(name.trim());
   }
@@ -72,10 +72,10 @@ function NameForm({ initialName, onChange, onSave }: NameFormProps) {
           setName(text);
           onChange(text);
         }}
-        onSubmitEditing={save}
+        onSubmitEditing={submitName}
         error={hasSubmitted ? error : null}
       />
-      <Button label={t('common.actions.save')} onPress={save} />
+      <Button label={t('common.actions.save')} onPress={submitName} />
     </>
   );
 }

@@ -30,7 +30,7 @@ export function SendField({
   const error = validate?.(text);
   useDiscardGuard(!isBlank && text !== initialText);
 
-  function send(): void {
+  function sendText(): void {
     setHasSubmitted(true);
     if (!isBlank && !error) onSend(text.trim());
   }
@@ -42,7 +42,7 @@ export function SendField({
       returnKeyType="send"
       value={text}
       onChangeText={setText}
-      onSubmitEditing={send}
+      onSubmitEditing={sendText}
       error={hasSubmitted ? error : null}
       trailing={
         <IconButton
@@ -50,7 +50,7 @@ export function SendField({
           variant={isBlank ? 'neutral' : 'primary'}
           label={sendLabel}
           disabled={isBlank}
-          onPress={send}
+          onPress={sendText}
           style={styles.sendButton}
         />
       }

@@ -13,9 +13,9 @@ import {
   submitMissedPurchases,
 } from '../../../store/subscriptionStore';
 import { Button, LegalLinks, Screen, showSnackbar, Text } from '../../components';
-import { useReturnToMeals } from '../../components/meals/saving';
 import { showSaveFailure } from '../../errorMessages';
 import { playSaveHaptic } from '../../haptics';
+import { useReturnToMeals } from '../../hooks/useReturnToMeals';
 import type { RootStackParamList, ScreenProps } from '../../navigation/types';
 import { spacing } from '../../styles/theme';
 import { OutcomeNotice } from './OutcomeNotice';
@@ -23,8 +23,11 @@ import { PaywallBanner } from './PaywallBanner';
 import { PlanPicker } from './PlanPicker';
 
 function convertToManualEntry(draft: MealDraft): RootStackParamList['ManualMeal'] {
-  const name = draft.source === 'text' ? draft.text : draft.note;
-  return { localDate: draft.localDate, slot: draft.slot, name };
+  const draftInput =
+    draft.source === 'text'
+      ? { text: draft.text, note: null }
+      : { text: null, note: draft.note ?? null };
+  return { localDate: draft.localDate, slot: draft.slot, draftInput };
 }
 
 export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>) {
@@ -39,7 +42,7 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>) {
   const isRestoreRequest = billingRequest.variables === 'restore';
   const isRestoring = billingRequest.isPending && isRestoreRequest;
   const isPurchasing = billingRequest.isPending && !isRestoreRequest;
-  const restore = () => billingRequest.mutate('restore');
+  const requestRestore = () => billingRequest.mutate('restore');
 
   async function leaveAsSubscriber(): Promise<void> {
     if (draft) {
@@ -69,7 +72,7 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>) {
         disabled={isRestoring || hasSubscription || billingRequest.data === 'pending'}
         onSubscribe={billingRequest.mutate}
       >
-        <OutcomeNotice outcome={billingRequest.data} onRetryConfirmation={restore} />
+        <OutcomeNotice outcome={billingRequest.data} onRetryConfirmation={requestRestore} />
       </PlanPicker>
       <View style={styles.links}>
         <Button
@@ -78,7 +81,7 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>) {
           label={t('paywall.restore')}
           isLoading={isRestoring}
           disabled={isPurchasing}
-          onPress={restore}
+          onPress={requestRestore}
           style={styles.link}
         />
         {(draft || manualEntryMealId) && (

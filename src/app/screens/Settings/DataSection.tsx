@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { clearUsualPortions, useAccountStore, useProfile } from '../../../store/accountStore';
+import { clearUsualPortions, useIsHistoryComplete, useProfile } from '../../../store/accountStore';
 import { type ExportKind, shareExport } from '../../../store/exportActions';
 import {
   ActionSheet,
@@ -23,7 +23,7 @@ const EXPORT_OPTIONS: { kind: ExportKind; icon: IconName }[] = [
 export function DataSection() {
   const { t } = useTranslation();
   const { correctionCount } = useProfile();
-  const isDownloaded = useAccountStore((account) => account.download === 'complete');
+  const isDownloaded = useIsHistoryComplete();
   const [isExportOpen, setIsExportOpen] = useState(false);
 
   async function confirmClearPortions(): Promise<void> {

@@ -3,6 +3,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Card, HeroBanner, IconTile, Text } from '../../components';
+import { KcalText } from '../../components/meals';
+import { mealRowStyle } from '../../components/meals/MealRow';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { spacing } from '../../styles/theme';
 import { BreakfastIllustration } from './BreakfastIllustration';
 
@@ -21,18 +24,16 @@ interface ExampleMealProps {
 function ExampleMeal({ name, thumbnail, kcal, proteinG, rotation }: ExampleMealProps) {
   const { t } = useTranslation();
   return (
-    <Card style={[styles.example, { transform: [{ rotate: rotation }] }]}>
+    <Card style={[mealRowStyle, { transform: [{ rotate: rotation }] }]}>
       {thumbnail}
       <View style={styles.exampleLabels}>
         <Text variant="bodyStrong">{t(`auth.welcome.${name}.name`)}</Text>
         <Text variant="caption">{t(`auth.welcome.${name}.source`)}</Text>
       </View>
-      <View>
-        <Text variant="caption" align="right">
-          <Text variant="bodyStrong">{kcal}</Text> {t('common.units.kcal')}
-        </Text>
-        <Text variant="captionStrong" color="protein" align="right">
-          {t('auth.welcome.protein', { grams: proteinG })}
+      <View style={styles.totals}>
+        <KcalText kcal={kcal} />
+        <Text variant="captionStrong" color="protein">
+          {t('meals.proteinGrams', { value: proteinG })}
         </Text>
       </View>
     </Card>
@@ -41,7 +42,8 @@ function ExampleMeal({ name, thumbnail, kcal, proteinG, rotation }: ExampleMealP
 
 export function WelcomeBanner() {
   const { t } = useTranslation();
-  const { width, height, fontScale } = useWindowDimensions();
+  const { height, fontScale } = useWindowDimensions();
+  const isNarrow = useIsNarrow();
   return (
     <HeroBanner style={styles.banner}>
       <View style={styles.brand}>
@@ -52,7 +54,7 @@ export function WelcomeBanner() {
       </View>
       <Text
         role="heading"
-        variant={width < 360 ? 'title' : 'number'}
+        variant={isNarrow ? 'title' : 'number'}
         color="onHero"
         maxFontSizeMultiplier={1.1}
       >
@@ -87,12 +89,7 @@ const styles = StyleSheet.create({
   brand: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, marginTop: spacing.md },
   logo: { width: 40, height: 40 },
   examples: { gap: spacing.md, marginTop: spacing.xs },
-  example: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    padding: 10,
-    paddingRight: 14,
-  },
+
   exampleLabels: { flex: 1 },
+  totals: { alignItems: 'flex-end' },
 });

@@ -16,7 +16,7 @@ import {
   Skeleton,
   TabHeader,
 } from '../../components';
-import { DayTotals, MealRow } from '../../components/meals';
+import { DayTotals, DayTotalsSkeleton, MealRow } from '../../components/meals';
 import { formatWeekdayAndDate } from '../../components/meals/labels';
 import { MEAL_ROW_HEIGHT } from '../../components/meals/MealRow';
 import { spacing } from '../../styles/theme';
@@ -42,7 +42,8 @@ export function TodayScreen() {
       }
       onRefresh={requestSync}
     >
-      <DayTotals meals={meals ?? []} date={today} />
+      {isLoading && <DayTotalsSkeleton />}
+      {!isLoading && meals && <DayTotals meals={meals} date={today} />}
       <LoggingButtons />
       <SectionHeader title={t('meals.today.meals')} />
       {isError && (

@@ -5,11 +5,13 @@ import { canEstimateMeal } from '../../../store/allowance';
 import { createId, logDraft, type MealDraft } from '../../../store/mealActions';
 import { useIsOffline } from '../../../store/syncStore';
 import { Button, Notice, Screen, StackHeader, Text, TextField } from '../../components';
-import { saveChange, useReturnToMeals, useSubmission } from '../../components/meals/saving';
+import { saveChange } from '../../components/meals/saving';
 import { SlotPicker } from '../../components/meals/SlotPicker';
 import { usePlacement } from '../../components/meals/usePlacement';
 import { countCharacters, validateDescription } from '../../components/meals/validation';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useReturnToMeals } from '../../hooks/useReturnToMeals';
+import { useSubmission } from '../../hooks/useSubmission';
 import type { ScreenProps } from '../../navigation/types';
 
 const MAX_LENGTH = limits.NewTextMeal.text.maxLength;

@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { getErrorCode } from '../../../api/errors';
 import type { Guide, Schemas } from '../../../api/types';
-import { previewGuide, saveGuide, useGuide, useProfile } from '../../../store/accountStore';
+import { saveGuide, useGuide, useProfile } from '../../../store/accountStore';
+import { useGuidePreview } from '../../../store/guidePreview';
 import { useToday } from '../../../store/todayStore';
 import { formatNumber } from '../../../utils/numbers';
 import { Button, Card, showSnackbar, Text } from '../../components';
@@ -40,10 +41,7 @@ function GuideOfferCard({ guide, inputs, onClose }: GuideOfferCardProps) {
   const navigation = useNavigation();
   const unit = useUnits().weightUnit;
   const weight = formatWeight(inputs.weightKg, unit);
-  const preview = useQuery({
-    queryKey: ['guidePreview', inputs],
-    queryFn: () => previewGuide(inputs),
-  });
+  const preview = useGuidePreview(inputs);
   const update = useMutation({
     mutationFn: () => saveGuide(inputs),
     onSuccess: () => {
@@ -53,7 +51,7 @@ function GuideOfferCard({ guide, inputs, onClose }: GuideOfferCardProps) {
     },
   });
   const isGoalRefused = getErrorCode(update.error ?? preview.error) === 'loss_goal_low_bmi';
-  const previewKcal = preview.data?.calorieGuide;
+  const previewKcal = preview.isPlaceholderData ? null : preview.data?.calorieGuide;
   const sentences = [
     t('weight.guideOffer.message', {
       kcal: formatNumber(guide.calorieGuide ?? 0),

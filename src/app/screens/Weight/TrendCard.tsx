@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useToday } from '../../../store/todayStore';
 
 import { formatShortDate, shiftLocalDate } from '../../../utils/dates';
@@ -14,13 +14,10 @@ import { CHART_HEIGHT, WeightChart } from './WeightChart';
 
 /** The chart and the three lines of text above it. */
 const CONTENT_HEIGHT = CHART_HEIGHT + 100;
-/** Below this window width, the full range labels do not fit on one line. */
-const NARROW_WIDTH = 360;
 
 export function TrendCard({ chart }: { chart: Chart }) {
   const { range, selectRange, model, isError } = chart;
   const { t } = useTranslation();
-  const labelSet = useWindowDimensions().width < NARROW_WIDTH ? 'shortRanges' : 'ranges';
 
   return (
     <Card style={styles.card}>
@@ -46,7 +43,7 @@ export function TrendCard({ chart }: { chart: Chart }) {
           label={t('weight.chart.rangeLabel')}
           options={CHART_RANGES.map((value) => ({
             value,
-            label: t(`weight.chart.${labelSet}.${value}`),
+            label: t(`weight.chart.ranges.${value}`),
           }))}
           value={range}
           onChange={selectRange}

@@ -49,7 +49,7 @@ export const WeightRow = memo(function WeightRow({ entry, unit, isFirst, isLast 
               {entry.note}
             </Text>
           ) : null}
-          {isWaiting && <Text variant="caption">{t('weight.row.waiting')}</Text>}
+          {isWaiting && <Text variant="caption">{t('meals.states.waiting')}</Text>}
         </View>
         {!hasLargeText && weightText}
         {isRejected ? (

@@ -2,6 +2,7 @@ import { useScrollToTop } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, RefreshControl, StyleSheet, View } from 'react-native';
+import { useIsHistoryComplete } from '../../../store/accountStore';
 import { requestSync, useIsOffline } from '../../../store/syncStore';
 import { useNewestWeights, type LocalWeight } from '../../../store/weightStore';
 import {
@@ -16,10 +17,7 @@ import {
   TabHeader,
   useRefreshProps,
 } from '../../components';
-import {
-  HistoryDownloadNotice,
-  useIsHistoryComplete,
-} from '../../components/HistoryDownloadNotice';
+import { HistoryDownloadNotice } from '../../components/HistoryDownloadNotice';
 import { useUnits } from '../../hooks/useUnits';
 import type { TabScreenProps } from '../../navigation/types';
 import { spacing } from '../../styles/theme';

@@ -24,7 +24,7 @@ const AXIS_MARGIN = 0.1;
 
 type DatedWeight = Pick<WeightEntry, 'date' | 'weightKg'>;
 
-export interface WeightAxis {
+interface WeightAxis {
   min: number;
   step: number;
   sectionCount: number;

@@ -1,14 +1,17 @@
 import { useTranslation } from 'react-i18next';
 import type { Meal } from '../../../api/types';
-import { Card, Text } from '../../components';
+import { Card } from '../Card';
+import { Text } from '../Text';
 
 const MAX_HEADING_LENGTH = 60;
 
+export type MealInput = Pick<Meal, 'text' | 'note'>;
+
 /** Quotes the meal's description, or else its photo's note. */
-export function InputCard({ meal, isCompact = false }: { meal: Meal; isCompact?: boolean }) {
+export function InputCard({ meal, isCompact = false }: { meal: MealInput; isCompact?: boolean }) {
   const { t } = useTranslation();
   const text = meal.text ?? meal.note;
-  if (text === null) return null;
+  if (!text) return null;
   return (
     <Card>
       <Text variant="caption">
