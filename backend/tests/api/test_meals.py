@@ -1,5 +1,8 @@
+from dataclasses import replace
+
 import pytest
 
+from app.estimator.text import estimate_text
 from app.estimator.types import Estimate, EstimatedFood, Nutrients
 from app.services import estimation
 from app.services.estimate_results import requires_review
@@ -97,6 +100,15 @@ def test_review_thresholds(meal_confidence, food_confidence, suggestions, expect
     estimate = Estimate("Egg", (food,), meal_confidence, 60, 80, suggestions=suggestions)
 
     assert requires_review(estimate) is expected
+
+
+async def test_estimate_with_low_confidence_needs_review(account, log_meal, monkeypatch):
+    estimate = replace(estimate_text("an apple"), confidence=0.4)
+    monkeypatch.setattr(estimation, "estimate_text", lambda *_: estimate)
+
+    meal = await log_meal(account, "an apple")
+
+    assert (meal["status"], meal["confidence"], meal["needsReview"]) == ("ready", 0.4, True)
 
 
 @pytest.mark.parametrize("update", [{"accepted": True}, {"name": "Brunch"}, {"portionFactor": 2}])
