@@ -12,6 +12,7 @@ import { releaseDeletions } from '../sync/changes';
 import { requestSync, startSync, stopSync } from '../sync/engine';
 import { startLiveUpdates, stopLiveUpdates } from '../sync/liveUpdates';
 import { removeFromOutbox } from '../sync/outboxCleanup';
+import { getDeviceTimeZone } from '../utils/dates';
 import { getProfile, reloadAccount, updatePreferences } from './accountStore';
 import { queryClient, refreshLocalQueries } from './queries';
 
@@ -63,7 +64,7 @@ export async function adoptSession({ token, profile }: Schemas['SessionResponse'
 export async function resumeSession(): Promise<void> {
   if (activeToken === null) return;
   startLiveUpdates(activeToken);
-  const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
+  const timeZone = getDeviceTimeZone();
   if (timeZone !== getProfile().timeZone) await updatePreferences({ timeZone });
   else void requestSync();
 }

@@ -1,4 +1,5 @@
 import { focusManager } from '@tanstack/react-query';
+import { reloadAppAsync } from 'expo';
 import { Image } from 'expo-image';
 import { addNetworkStateListener, type NetworkState } from 'expo-network';
 import { openDatabaseAsync } from 'expo-sqlite';
@@ -6,11 +7,13 @@ import { AppState } from 'react-native';
 import { shallow } from 'zustand/shallow';
 import { registerServices } from '../services/registry';
 import type { Services } from '../services/types';
+import { getDeviceTimeZone } from '../utils/dates';
 import { restoreSession, resumeSession, useSessionStore } from './sessionStore';
 import { refreshToday } from './todayStore';
 
 /** Connects the stores to the device. Rejects when the database cannot be opened. */
 export async function startStores(services: Services): Promise<void> {
+  const launchTimeZone = getDeviceTimeZone();
   registerServices(services);
   refreshToday();
   await restoreSession(await openDatabaseAsync('forkful.db'));
@@ -18,6 +21,8 @@ export async function startStores(services: Services): Promise<void> {
   AppState.addEventListener('change', (state) => {
     focusManager.setFocused(state === 'active');
     if (state !== 'active') return;
+    // Hermes' `Date` keeps the UTC offset from launch, which would misdate meals after a journey.
+    if (getDeviceTimeZone() !== launchTimeZone) return void reloadAppAsync('Time zone changed');
     refreshToday();
     void resumeSession();
   });

@@ -7,6 +7,11 @@ export type LocalDate = string;
 
 const RECENT_DAY_COUNT = 90;
 
+/** The IANA name. */
+export function getDeviceTimeZone(): string {
+  return Intl.DateTimeFormat().resolvedOptions().timeZone;
+}
+
 export function formatLocalDate(date: Date): LocalDate {
   return format(date, 'yyyy-MM-dd');
 }
