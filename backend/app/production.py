@@ -1,10 +1,14 @@
 """Production wiring. Serve with `uvicorn --factory app.production:create_production_app`."""
 
+import sys
 from pathlib import Path
 
 import httpx
 import jwt
+import structlog
 from fastapi import FastAPI
+from pydantic import ValidationError
+from uvicorn.config import STARTUP_FAILURE
 
 from app.core.logging import configure_logging
 from app.core.settings import ProductionSettings
@@ -19,13 +23,21 @@ from app.integrations.push import PushPlatform, PushSender
 from app.main import create_app
 from app.runtime import Integrations
 
+logger = structlog.get_logger()
+
 VENDOR_TIMEOUT_SECONDS = 5
 
 
 def create_production_app() -> FastAPI:
     configure_logging()
-    settings = ProductionSettings()
-    return create_app(settings, create_integrations(settings))
+    try:
+        settings = ProductionSettings()
+        integrations = create_integrations(settings)
+    except (ValidationError, jwt.InvalidKeyError) as error:
+        logger.error("invalid_settings", cause=str(error))
+        # After any other exit code, uvicorn's supervisor restarts this process indefinitely.
+        sys.exit(STARTUP_FAILURE)
+    return create_app(settings, integrations)
 
 
 def create_integrations(settings: ProductionSettings) -> Integrations:

@@ -1,44 +1,28 @@
-"""Job functions and schedules. Run in production with `python -m app.worker`."""
+"""The process that serves the job queues. Run in production with `python -m app.worker`."""
 
 import asyncio
 import json
 import signal
 from contextlib import suppress
 from dataclasses import dataclass
-from typing import Any
-from uuid import UUID
 
 import structlog
-from arq import ArqRedis, cron
-from arq.cron import CronJob
-from arq.worker import Worker, func
+from arq import ArqRedis
+from arq.worker import Worker
 from redis.asyncio import ConnectionPool
 from redis.exceptions import RedisError
 
-from app.core.errors import NotFoundError, UnauthorizedError
 from app.core.events import RECONNECT_DELAY_SECONDS
 from app.core.jobs import QueueName, get_queue_key, serialize_job
 from app.core.logging import configure_logging
 from app.core.settings import ProductionSettings, Settings
 from app.estimator.photo import PhotoEstimator
 from app.estimator.text import load_catalog
+from app.job_functions import QUEUED_JOBS, JobContext, create_schedules
 from app.production import create_integrations
 from app.runtime import Integrations, Runtime, open_runtime
-from app.services import (
-    account_deletion,
-    estimate_sweep,
-    estimation,
-    photos,
-    push,
-    sessions,
-    subscription_checks,
-)
-from app.services.sign_in_codes import purge_expired_codes
 
 logger = structlog.get_logger()
-
-JobContext = dict[Any, Any]
-"""The runtime and the photo estimator. arq's types require the parameter name `ctx`."""
 
 
 @dataclass(frozen=True)
@@ -55,56 +39,7 @@ QUEUES: dict[QueueName, QueueOptions] = {
     "photos": QueueOptions(concurrent_job_count=2),
     "schedules": QueueOptions(5, job_timeout_seconds=300, poll_delay_seconds=0.5),
 }
-SUBSCRIPTION_CHECK_TIMEOUT_SECONDS = 55
 REDIS_CONNECT_TIMEOUT_SECONDS = 10
-
-
-async def estimate_meal(ctx: JobContext, user_id: str, meal_id: str, version: int) -> None:
-    # The meal or its account may have been deleted since the job was enqueued.
-    with suppress(NotFoundError, UnauthorizedError):
-        await estimation.estimate_meal(
-            ctx["runtime"], ctx["photo_estimator"], UUID(user_id), UUID(meal_id), version
-        )
-
-
-async def estimate_foods(ctx: JobContext, user_id: str, meal_id: str, _revision: int) -> None:
-    """`_revision` only distinguishes this job's id from that of a job that is finishing."""
-    with suppress(NotFoundError, UnauthorizedError):
-        await estimation.estimate_pending_foods(ctx["runtime"], UUID(user_id), UUID(meal_id))
-
-
-async def notify_estimate_finished(ctx: JobContext, user_id: str, meal_id: str) -> None:
-    await push.notify_estimate_finished(ctx["runtime"], UUID(user_id), UUID(meal_id))
-
-
-async def check_subscriptions(ctx: JobContext) -> None:
-    await subscription_checks.check_due_subscriptions(ctx["runtime"])
-
-
-async def sweep_estimates(ctx: JobContext) -> None:
-    await estimate_sweep.sweep_stalled_estimates(ctx["runtime"])
-
-
-async def purge_expired_data(ctx: JobContext) -> None:
-    runtime: Runtime = ctx["runtime"]
-    async with runtime.create_session() as db:
-        await account_deletion.purge_deleted_accounts(db, runtime)
-        await photos.purge_orphaned_photos(db, runtime)
-        await sessions.purge_expired_sessions(db)
-        await purge_expired_codes(db)
-
-
-def create_schedules(key_prefix: str) -> list[CronJob]:
-    """arq derives a job's id from its name, so the prefix separates deployments in one Redis."""
-    return [
-        cron(sweep_estimates, name=f"{key_prefix}:sweep", second=set(range(0, 60, 5))),
-        cron(purge_expired_data, name=f"{key_prefix}:purge", minute=set(range(0, 60, 10))),
-        cron(
-            check_subscriptions,
-            name=f"{key_prefix}:subscriptions",
-            timeout=SUBSCRIPTION_CHECK_TIMEOUT_SECONDS,
-        ),
-    ]
 
 
 def create_queue_worker(queue_name: QueueName, ctx: JobContext) -> Worker:
@@ -118,7 +53,7 @@ def create_queue_worker(queue_name: QueueName, ctx: JobContext) -> Worker:
         socket_keepalive=True,
     )
     return Worker(
-        functions=[func(estimate_meal), func(estimate_foods), func(notify_estimate_finished)],
+        functions=QUEUED_JOBS,
         cron_jobs=create_schedules(settings.redis_key_prefix)
         if queue_name == "schedules"
         else None,

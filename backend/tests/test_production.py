@@ -1,4 +1,6 @@
 import json
+import subprocess
+import sys
 
 import jwt
 import pytest
@@ -9,6 +11,7 @@ from app.integrations.app_store_signature import APPLE_ROOT_FINGERPRINT
 from app.integrations.purchases import Store
 from app.integrations.push import PushPlatform
 from app.production import create_integrations, create_production_app
+from dev.environment import BACKEND_DIRECTORY
 from tests.mocks.apple import generate_key, serialize_key
 from tests.mocks.google import ACCOUNT_KEY
 
@@ -36,7 +39,23 @@ def test_production_refuses_to_start_without_a_required_setting(monkeypatch, nam
     monkeypatch.delenv(name)
 
     with pytest.raises(ValidationError, match=name.lower()):
-        create_production_app()
+        ProductionSettings()
+
+
+def test_server_with_several_workers_exits_without_a_required_setting(monkeypatch):
+    monkeypatch.delenv("SECRET_KEY")
+    options = ["--factory", "app.production:create_production_app", "--port=0", "--workers=2"]
+
+    result = subprocess.run(
+        [sys.executable, "-m", "uvicorn", *options],
+        cwd=BACKEND_DIRECTORY,
+        capture_output=True,
+        text=True,
+        timeout=120,
+    )
+
+    assert "failed to start" in result.stderr
+    assert "secret_key" in result.stdout
 
 
 @pytest.mark.parametrize(

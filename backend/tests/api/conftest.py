@@ -9,8 +9,10 @@ import httpx
 import pytest
 import time_machine
 
+from app import worker
 from app.core.clock import get_current_time
 from app.core.logging import configure_logging
+from app.estimator.photo import PhotoEstimator
 from app.integrations.push import PushPlatform
 from dev import environment
 from dev.application import create_development_app
@@ -100,9 +102,7 @@ def push_sender(runtime, monkeypatch):
 @pytest.fixture(scope="session")
 def run_jobs(runtime):
     """Runs the real worker until the given queues are empty. No job runs otherwise."""
-    from app import worker
-
-    photo_estimator = worker.PhotoEstimator()
+    photo_estimator = PhotoEstimator()
 
     async def run(queue_names=("photos", "default")):
         for queue_name in queue_names:
@@ -110,7 +110,6 @@ def run_jobs(runtime):
                 queue_name, {"runtime": runtime, "photo_estimator": photo_estimator}
             )
             queue_worker.burst = True
-            queue_worker.cron_jobs = []
             await queue_worker.run_check()
             await queue_worker.close()
 
