@@ -8,6 +8,7 @@ import json
 import random
 from collections.abc import Sequence
 from dataclasses import asdict, dataclass, fields, replace
+from functools import cache
 from pathlib import Path
 
 import numpy as np
@@ -44,17 +45,28 @@ class Sample:
     example: Example
     set_path: Path
     prediction: Prediction
-    accepted_foods: FloatArray
-    """Per food, 1 if its name is correct for the photo."""
     weight: float
     """Evens out the influence of large and small sets."""
 
 
+@cache
+def list_accepted_foods(example: Example, classes: FoodClasses) -> list[bool]:
+    """Accept a food only if its family is accepted too.
+
+    By name alone, the priors would favor names of several words: "Fruit salad" for any salad,
+    "Cheese on toast" for any cheese.
+    """
+    return [
+        example.accepts_name(food.name) and example.accepts_name(food.family)
+        for food in classes.foods
+    ]
+
+
 def fit_priors(samples: Sequence[Sample], classes: FoodClasses) -> Calibration:
     """Maximize the penalized likelihood that the main food is an accepted one."""
-    samples = [sample for sample in samples if sample.accepted_foods.any()]
+    samples = [sample for sample in samples if any(list_accepted_foods(sample.example, classes))]
     families = classes.family_indices
-    accepted = np.array([sample.accepted_foods for sample in samples])
+    accepted = np.array([list_accepted_foods(sample.example, classes) for sample in samples])
     weights = np.array([[sample.weight] for sample in samples])
     logits = np.array([sample.prediction.main_food_logits for sample in samples])
     presence = np.array([sample.prediction.presence_probabilities for sample in samples])
@@ -164,15 +176,13 @@ def cross_validate(samples: Sequence[Sample], classes: FoodClasses) -> dict[Path
 
 def load_samples(model_directory: Path, set_paths: Sequence[Path]) -> list[Sample]:
     network = Network(model_directory)
-    foods = Recognizer(load_food_classes(model_directory), Calibration()).foods
     samples = []
     for set_path in set_paths:
         examples = load_examples(set_path)
         for example in examples:
             prediction = network.predict(decode_image(example.path.read_bytes()))
-            accepted_foods = np.array([example.accepts_name(food.name) for food in foods], float)
             weight = min(2, 400 / len(examples))
-            samples.append(Sample(example, set_path, prediction, accepted_foods, weight))
+            samples.append(Sample(example, set_path, prediction, weight))
     random.Random(0).shuffle(samples)
     return samples
 

@@ -36,8 +36,8 @@ DECODE_CHUNK_SIZE = 128
 
 @dataclass
 class Dataset:
-    images: Tensor
-    """N×3×IMAGE_SIZE×IMAGE_SIZE, uint8."""
+    """The targets of N photos."""
+
     cells: Tensor
     """N×MASK_SIZE×MASK_SIZE class indices of `Outputs.cells`, or IGNORED_CELL."""
     label_foods: Tensor
@@ -50,9 +50,17 @@ class Dataset:
     sampling_weights: Tensor
     is_validation: Tensor
 
+    def get_validation_rows(self) -> Tensor:
+        return (self.is_validation & (self.main_labels.sum(dim=1) > 0)).nonzero()[:, 0]
+
+    def measure_accuracy(self, rows: Tensor, food_scores: Tensor) -> float:
+        """Return the share of `rows` whose highest-scoring food is one of their labels."""
+        accepted_foods = self.main_labels[rows] @ self.label_foods > 0
+        return float(accepted_foods.gather(1, food_scores.argmax(1, keepdim=True)).float().mean())
+
 
 def decode_images(photos: list[Photo], device: torch.device) -> Tensor:
-    """Decode with OpenCV, which releases the GIL, so that threads use every core."""
+    """Return N×3×IMAGE_SIZE×IMAGE_SIZE uint8. OpenCV releases the GIL, so threads scale."""
     images = torch.empty(len(photos), IMAGE_SIZE, IMAGE_SIZE, 3, dtype=torch.uint8, device=device)
 
     def decode_chunk(start: int) -> None:
@@ -109,8 +117,7 @@ def compute_sampling_weights(photos: list[Photo]) -> list[float]:
     ]
 
 
-def load_dataset(shards_directory: Path, vocabulary: Vocabulary, device: torch.device) -> Dataset:
-    photos = load_photos(sorted(shards_directory.glob("*.zip")))
+def build_dataset(photos: list[Photo], vocabulary: Vocabulary, device: torch.device) -> Dataset:
     food_count = len(vocabulary.foods)
     label_indices: dict[tuple[int, ...], int] = {(index,): index for index in range(food_count)}
     main_labels = np.zeros((len(photos), 2 * food_count), np.float32)
@@ -140,7 +147,6 @@ def load_dataset(shards_directory: Path, vocabulary: Vocabulary, device: torch.d
         return torch.as_tensor(values, device=device)
 
     return Dataset(
-        images=decode_images(photos, device),
         cells=to_tensor(cells),
         label_foods=to_tensor(label_foods),
         main_labels=to_tensor(main_labels),

@@ -8,7 +8,7 @@ import onnx
 import torch
 from onnx import helper, numpy_helper
 
-from tools.photo_model.network import Network, Outputs
+from tools.photo_model.network import Outputs
 from tools.photo_model.shards import IMAGE_SIZE
 from tools.photo_model.vocabulary import Vocabulary
 
@@ -26,7 +26,7 @@ def store_weights_as_float16(graph: onnx.GraphProto) -> None:
             graph.node.insert(0, cast)
 
 
-def export_model(network: Network, vocabulary: Vocabulary, output_directory: Path) -> None:
+def export_model(network: torch.nn.Module, vocabulary: Vocabulary, output_directory: Path) -> None:
     output_directory.mkdir(parents=True, exist_ok=True)
     network_path = output_directory / "network.onnx"
     torch.onnx.export(

@@ -43,6 +43,7 @@ class ConvolutionUnit(nn.Module):
         self.filter_norms = weight.flatten(1).norm(dim=1).clamp_min(1e-6)
         self.convolution.weight.data = weight / self.filter_norms.view(-1, 1, 1, 1)
         self.normalization = nn.BatchNorm2d(output_channels, eps=1e-3)
+        self.normalization.weight.data = self.filter_norms * (1 + self.normalization.eps) ** 0.5
         self.normalization.bias.data = bias
         self.activation = nn.ReLU6(inplace=True) if has_activation else nn.Identity()
 
@@ -71,22 +72,26 @@ class Block(nn.Module):
         return features + self.units(features) if self.is_residual else self.units(features)
 
 
+def load_blocks(initial_weights_path: Path) -> nn.ModuleList:
+    arrays = np.load(initial_weights_path)
+    # The stem, a block without expansion, 16 blocks of three units, and the final unit.
+    boundaries = [0, 1, *range(3, CONVOLUTION_COUNT, 3), CONVOLUTION_COUNT]
+    units = [
+        ConvolutionUnit(
+            torch.from_numpy(arrays[f"weight{index}"]).contiguous(),
+            torch.from_numpy(arrays[f"bias{index}"]),
+            int(arrays[f"stride{index}"]),
+            has_activation=index % 3 != 2,
+        )
+        for index in range(CONVOLUTION_COUNT)
+    ]
+    return nn.ModuleList(Block(units[start:end]) for start, end in pairwise(boundaries))
+
+
 class Network(nn.Module):
     def __init__(self, initial_weights_path: Path, food_count: int, family_count: int) -> None:
         super().__init__()
-        arrays = np.load(initial_weights_path)
-        # The stem, a block without expansion, 16 blocks of three units, and the final unit.
-        boundaries = [0, 1, *range(3, CONVOLUTION_COUNT, 3), CONVOLUTION_COUNT]
-        units = [
-            ConvolutionUnit(
-                torch.from_numpy(arrays[f"weight{index}"]).contiguous(),
-                torch.from_numpy(arrays[f"bias{index}"]),
-                int(arrays[f"stride{index}"]),
-                has_activation=index % 3 != 2,
-            )
-            for index in range(CONVOLUTION_COUNT)
-        ]
-        self.blocks = nn.ModuleList(Block(units[start:end]) for start, end in pairwise(boundaries))
+        self.blocks = load_blocks(initial_weights_path)
         channels = self.blocks[-1].output_channels
         self.dropout = nn.Dropout(0.3)
         self.image_head = nn.Linear(channels, food_count + family_count + 1)

@@ -4,7 +4,6 @@ import argparse
 import math
 import random
 import time
-from dataclasses import dataclass
 from pathlib import Path
 
 import torch
@@ -18,9 +17,10 @@ from tools.photo_model.augmentation import (
     normalize_images,
     paste_strips,
 )
-from tools.photo_model.dataset import IGNORED_CELL, Dataset, load_dataset
+from tools.photo_model.dataset import Dataset, build_dataset, decode_images, load_photos
 from tools.photo_model.export import export_model
-from tools.photo_model.network import Network, Outputs
+from tools.photo_model.loss import Targets, compute_cell_loss, compute_image_loss, select_targets
+from tools.photo_model.network import Network
 from tools.photo_model.vocabulary import Vocabulary
 
 LEARNING_RATE = 1.5e-3
@@ -28,8 +28,7 @@ BLOCK_LEARNING_RATE_DECAY = 0.92
 """Each block learns at this factor times the rate of the next block."""
 WARMUP_STEPS = 300
 WEIGHT_DECAY = 0.05
-LABEL_SMOOTHING = 0.05
-PRESENCE_LOSS_WEIGHT = 0.3
+CELL_LOSS_WEIGHT = 3
 PASTE_PROBABILITY = 0.4
 ROUND_COUNT = 10
 FIRST_PSEUDO_LABEL_ROUND = 3
@@ -37,62 +36,16 @@ MIN_PSEUDO_LABEL_PROBABILITY = 0.35
 AVERAGING_INTERVAL = 8
 
 
-@dataclass
-class Batch:
-    images: Tensor
-    cells: Tensor
-    main_labels: Tensor
-    presence: Tensor
-    presence_weights: Tensor
-    is_food: Tensor
-
-
-def build_batch(dataset: Dataset, rows: Tensor) -> Batch:
-    images, cells = augment_batch(dataset.images[rows], dataset.cells[rows])
-    batch = Batch(
-        images,
-        cells,
-        dataset.main_labels[rows],
-        dataset.presence[rows],
-        dataset.presence_weights[rows],
-        dataset.is_food[rows],
-    )
+def build_batch(images: Tensor, dataset: Dataset, rows: Tensor) -> tuple[Tensor, Tensor, Targets]:
+    """Return augmented crops, their cell classes and their targets."""
+    crops, cells = augment_batch(images[rows], dataset.cells[rows])
+    targets = select_targets(dataset, rows)
     if random.random() < PASTE_PROBABILITY:
-        # Two photos side by side stand for a plate of two foods.
+        # Two photos side by side approximate a plate of two foods.
         cell_count = random.randint(4, CELL_TARGET_SIZE // 2)
-        share = cell_count / CELL_TARGET_SIZE
-        batch = Batch(
-            paste_strips(images, cell_count),
-            paste_strips(cells, cell_count),
-            batch.main_labels.lerp(batch.main_labels.roll(1, 0), share),
-            batch.presence.maximum(batch.presence.roll(1, 0)),
-            batch.presence_weights.minimum(batch.presence_weights.roll(1, 0)),
-            batch.is_food.maximum(batch.is_food.roll(1, 0)),
-        )
-    batch.images = batch.images.contiguous(memory_format=torch.channels_last)
-    return batch
-
-
-def compute_loss(outputs: Outputs, batch: Batch, label_foods: Tensor) -> Tensor:
-    log_probabilities = outputs.main_food.float().log_softmax(dim=1)
-    label_probabilities = log_probabilities.exp() @ label_foods.T
-    main_loss = -(batch.main_labels * (label_probabilities + 1e-9).log()).sum(dim=1)
-    smoothing_loss = -log_probabilities.mean(dim=1) * batch.main_labels.sum(dim=1)
-    presence_loss = functional.binary_cross_entropy_with_logits(
-        outputs.presence.float(), batch.presence, batch.presence_weights, reduction="none"
-    ).sum(dim=1)
-    food_loss = functional.binary_cross_entropy_with_logits(
-        outputs.is_food[:, 0].float(), batch.is_food, reduction="none"
-    ) * (4 - 3 * batch.is_food)
-    cell_loss = functional.cross_entropy(
-        outputs.cells.float(), batch.cells, ignore_index=IGNORED_CELL, reduction="none"
-    ).mean(dim=(1, 2))
-    return (
-        main_loss.lerp(smoothing_loss, LABEL_SMOOTHING)
-        + PRESENCE_LOSS_WEIGHT * presence_loss
-        + food_loss
-        + 3 * cell_loss
-    ).mean()
+        crops, cells = paste_strips(crops, cell_count), paste_strips(cells, cell_count)
+        targets = targets.mix_pairs(cell_count / CELL_TARGET_SIZE)
+    return crops.contiguous(memory_format=torch.channels_last), cells, targets
 
 
 def create_optimizer(network: Network) -> torch.optim.Optimizer:
@@ -116,42 +69,36 @@ def autocast(device: torch.device) -> torch.autocast:
 
 
 @torch.no_grad()
-def predict_main_food(network: Network, dataset: Dataset, rows: Tensor) -> Tensor:
+def predict_main_food(network: Network, images: Tensor, rows: Tensor) -> Tensor:
     """Return food probabilities, averaged over each photo and its mirror image."""
     probabilities = []
     for chunk in rows.split(256):
-        images = normalize_images(dataset.images[chunk])
-        with autocast(images.device):
-            logits = network(images).main_food + network(images.flip(3)).main_food
+        inputs = normalize_images(images[chunk])
+        with autocast(inputs.device):
+            logits = network(inputs).main_food + network(inputs.flip(3)).main_food
         probabilities.append((logits.float() / 2).softmax(dim=1))
     return torch.cat(probabilities)
 
 
-def assign_pseudo_labels(network: Network, dataset: Dataset, rows: Tensor) -> None:
+def assign_pseudo_labels(dataset: Dataset, rows: Tensor, probabilities: Tensor) -> None:
     """Label `rows` with the network's sharpened predictions where it is confident enough."""
-    probabilities = predict_main_food(network, dataset, rows)
     is_confident = probabilities.amax(dim=1, keepdim=True) >= MIN_PSEUDO_LABEL_PROBABILITY
     sharpened = functional.normalize(probabilities**2, p=1, dim=1)
     dataset.main_labels[rows, : probabilities.shape[1]] = sharpened * is_confident
 
 
-def measure_accuracy(network: Network, dataset: Dataset, rows: Tensor) -> float:
-    """Return the share of `rows` whose predicted main food is one of their labels."""
-    accepted_foods = dataset.main_labels[rows] @ dataset.label_foods > 0
-    predictions = predict_main_food(network, dataset, rows).argmax(dim=1, keepdim=True)
-    return float(accepted_foods.gather(1, predictions).float().mean())
-
-
-def train_network(network: Network, dataset: Dataset, arguments: argparse.Namespace) -> Network:
+def train_network(
+    network: Network, images: Tensor, dataset: Dataset, arguments: argparse.Namespace
+) -> Network:
     """Return the exponential moving average of the trained weights."""
     is_labelled = dataset.main_labels.sum(dim=1) > 0
-    validation_rows = (is_labelled & dataset.is_validation).nonzero()[:, 0]
+    validation_rows = dataset.get_validation_rows()
     unlabelled_rows = (~is_labelled & (dataset.is_food > 0)).nonzero()[:, 0]
     sampling_weights = dataset.sampling_weights.index_fill(0, validation_rows, 0)
     print(f"{int(is_labelled.sum())} labelled and {len(unlabelled_rows)} unlabelled food photos")
 
     sample_rows = torch.multinomial(sampling_weights, arguments.batch_size * 2, replacement=True)
-    network.restore_normalization(build_batch(dataset, sample_rows).images)
+    network.restore_normalization(build_batch(images, dataset, sample_rows)[0])
     average = AveragedModel(network, multi_avg_fn=get_ema_multi_avg_fn(0.98), use_buffers=True)
     average.eval()
     optimizer = create_optimizer(network)
@@ -164,7 +111,8 @@ def train_network(network: Network, dataset: Dataset, arguments: argparse.Namesp
         if round_index < FIRST_PSEUDO_LABEL_ROUND:
             round_weights[unlabelled_rows] *= 0.2
         elif len(unlabelled_rows):
-            assign_pseudo_labels(average.module, dataset, unlabelled_rows)
+            probabilities = predict_main_food(average.module, images, unlabelled_rows)
+            assign_pseudo_labels(dataset, unlabelled_rows, probabilities)
         round_rows = torch.multinomial(
             round_weights, arguments.steps * arguments.batch_size, replacement=True
         )
@@ -172,10 +120,11 @@ def train_network(network: Network, dataset: Dataset, arguments: argparse.Namesp
             rate_factor = min((step + 1) / WARMUP_STEPS, (1 + math.cos(math.pi * progress)) / 2)
             for group, peak_rate in zip(optimizer.param_groups, peak_rates, strict=True):
                 group["lr"] = peak_rate * rate_factor
-            batch = build_batch(dataset, rows)
+            crops, cells, targets = build_batch(images, dataset, rows)
             with autocast(rows.device):
-                outputs = network(batch.images)
-            compute_loss(outputs, batch, dataset.label_foods).backward()
+                outputs = network(crops)
+            image_loss = compute_image_loss(outputs, targets, dataset.label_foods)
+            (image_loss + CELL_LOSS_WEIGHT * compute_cell_loss(outputs, cells)).backward()
             optimizer.step()
             optimizer.zero_grad()
             if step % AVERAGING_INTERVAL == 0:
@@ -185,7 +134,8 @@ def train_network(network: Network, dataset: Dataset, arguments: argparse.Namesp
             progress = max(step / arguments.steps, elapsed_seconds / arguments.time_limit)
             if progress >= (round_index + 1) / ROUND_COUNT:
                 break
-        accuracy = measure_accuracy(average.module, dataset, validation_rows)
+        probabilities = predict_main_food(average.module, images, validation_rows)
+        accuracy = dataset.measure_accuracy(validation_rows, probabilities)
         print(
             f"step {step}, {elapsed_seconds:.0f} s: "
             f"validation accuracy {accuracy:.1%} of {len(validation_rows)} photos",
@@ -213,11 +163,13 @@ def main() -> None:
     torch.backends.cudnn.benchmark = True
     device = torch.device("cuda" if torch.cuda.is_available() else "cpu")
     vocabulary = Vocabulary()
-    dataset = load_dataset(arguments.shards_directory, vocabulary, device)
+    photos = load_photos(sorted(arguments.shards_directory.glob("*.zip")))
+    images, dataset = decode_images(photos, device), build_dataset(photos, vocabulary, device)
     network = Network(
         arguments.initial_weights_path, len(vocabulary.foods), len(vocabulary.families)
     ).to(device, memory_format=torch.channels_last)
-    export_model(train_network(network, dataset, arguments), vocabulary, arguments.output_directory)
+    network = train_network(network, images, dataset, arguments)
+    export_model(network, vocabulary, arguments.output_directory)
 
 
 if __name__ == "__main__":

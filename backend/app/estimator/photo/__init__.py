@@ -3,6 +3,8 @@
 from collections.abc import Mapping
 from pathlib import Path
 
+from PIL import Image, ImageStat
+
 from app.estimator.images import decode_image
 from app.estimator.photo.estimates import build_photo_estimate
 from app.estimator.photo.model_files import (
@@ -16,6 +18,8 @@ from app.estimator.text import estimate_answered_text
 from app.estimator.types import Estimate, NoFoodFoundError
 
 MIN_FOOD_PROBABILITY = 0.5
+MIN_PIXEL_DEVIATION = 4
+"""Standard deviation, on a scale of 255, below which a photo is blank (a covered lens, a wall)."""
 
 
 class PhotoEstimator:
@@ -40,10 +44,15 @@ class PhotoEstimator:
         `food_history` maps case-folded food names to how often the user logged them.
         Raises InvalidImageError, or NoFoodFoundError if neither the photo nor `note` has food.
         """
-        prediction = self._network.predict(decode_image(image_bytes))
-        if prediction.food_probability < MIN_FOOD_PROBABILITY:
+        image = decode_image(image_bytes)
+        prediction = self._network.predict(image)
+        if prediction.food_probability < MIN_FOOD_PROBABILITY or _is_blank(image):
             if not note:
                 raise NoFoodFoundError("the photo shows no food")
             return estimate_answered_text(note, answer=None)
         foods = self._recognizer.recognize_foods(prediction, slot, food_history)
         return build_photo_estimate(foods, self._calibration, note)
+
+
+def _is_blank(image: Image.Image) -> bool:
+    return max(ImageStat.Stat(image).stddev) < MIN_PIXEL_DEVIATION
