@@ -1,7 +1,7 @@
+const { defineConfig, globalIgnores } = require('eslint/config');
 const expoConfig = require('eslint-config-expo/flat');
 const i18next = require('eslint-plugin-i18next');
 const reactNative = require('eslint-plugin-react-native');
-const { defineConfig, globalIgnores } = require('eslint/config');
 
 module.exports = defineConfig([
   globalIgnores(['backend/', 'dist/', '**/.expo/', 'playwright-report/', 'test-results/']),
