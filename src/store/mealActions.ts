@@ -48,22 +48,24 @@ export async function logDraft(draft: MealDraft): Promise<void> {
     const body = { ...base, source: draft.source, text: draft.text.trim() };
     return recordChange(draft.id, { type: 'createMeal', body });
   }
-  const photoKey = createId();
-  await getServices().photoFiles.save(photoKey, draft.photoUri);
+  const photoKey = await savePhoto(draft.photoUri);
   const body = { ...base, source: draft.source, photoKey, note: draft.note?.trim() || null };
   await recordChange(draft.id, { type: 'createMeal', body });
   // The first photo is when a notification becomes useful, so the permission prompt comes here.
   void enablePush();
 }
 
-export function logManualMeal(
+export async function logManualMeal(
   mealId: string,
   placement: MealPlacement,
   values: ManualValues,
+  photoUri?: string,
 ): Promise<void> {
-  return recordChange(mealId, {
+  const base = buildMealBase(mealId, placement);
+  const photoKey = photoUri ? await savePhoto(photoUri) : null;
+  await recordChange(mealId, {
     type: 'createMeal',
-    body: { ...buildMealBase(mealId, placement), source: 'manual', ...buildManualEntry(values) },
+    body: { ...base, source: 'manual', photoKey, ...buildManualEntry(values) },
   });
 }
 
@@ -152,6 +154,13 @@ export function updateFood(
 
 export function removeFood(mealId: string, foodId: string): Promise<void> {
   return recordChange(mealId, { type: 'removeFood', foodId });
+}
+
+/** Resolves to the `photoKey` under which the photo awaits upload. */
+async function savePhoto(photoUri: string): Promise<string> {
+  const photoKey = createId();
+  await getServices().photoFiles.save(photoKey, photoUri);
+  return photoKey;
 }
 
 function buildMealBase(

@@ -4,7 +4,6 @@ import type { StackScreenProps } from '@react-navigation/stack';
 import type { Member } from '../../api/circle';
 import type { WeightEntry } from '../../api/types';
 import type { MealDraft, MealPlacement } from '../../store/mealActions';
-import type { MealInput } from '../components/meals/InputCard';
 
 export type TabParamList = {
   Today: undefined;
@@ -28,8 +27,11 @@ export type RootStackParamList = {
   AddMeal: Partial<MealPlacement> | undefined;
   TypeMeal: Partial<MealPlacement> | undefined;
   Capture: Partial<MealPlacement> | undefined;
-  /** With `mealId`, gives numbers to that failed or rejected meal instead of creating one. */
-  ManualMeal: (Partial<MealPlacement> & { draftInput?: MealInput; mealId?: string }) | undefined;
+  /**
+   * `draft` is the input that the Paywall stopped. With `mealId`, gives numbers to that failed or
+   * rejected meal instead of creating one.
+   */
+  ManualMeal: (Partial<MealPlacement> & { draft?: MealDraft; mealId?: string }) | undefined;
   FriendMeal: { mealId: string };
   ReportMember: Member;
   MealDetail: { mealId: string };

@@ -13,9 +13,8 @@ export function createPaperTheme({ isDark, colors }: Theme): MD3Theme {
     fonts: {
       ...paperFonts,
       labelLarge: { ...paperFonts.labelLarge, fontFamily: fonts.bold },
-      // The calendar's title, month name and day numbers.
-      labelMedium: { ...paperFonts.labelMedium, fontFamily: fonts.display },
-      titleSmall: { ...paperFonts.titleSmall, fontFamily: fonts.bold },
+      // The calendar's title and day numbers.
+      default: { ...paperFonts.default, fontFamily: fonts.bold },
       bodySmall: { ...paperFonts.bodySmall, ...typography.bodyStrong },
     },
     colors: {

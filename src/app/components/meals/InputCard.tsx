@@ -5,7 +5,7 @@ import { Text } from '../Text';
 
 const MAX_HEADING_LENGTH = 60;
 
-export type MealInput = Pick<Meal, 'text' | 'note'>;
+type MealInput = Pick<Meal, 'text' | 'note'>;
 
 /** Quotes the meal's description, or else its photo's note. */
 export function InputCard({ meal, isCompact = false }: { meal: MealInput; isCompact?: boolean }) {

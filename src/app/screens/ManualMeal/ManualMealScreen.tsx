@@ -2,7 +2,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { limits } from '../../../api/generated/limits';
 import { useCircle } from '../../../store/circleQueries';
-import { createId, enterMealManually, logManualMeal } from '../../../store/mealActions';
+import {
+  createId,
+  enterMealManually,
+  logManualMeal,
+  type MealDraft,
+} from '../../../store/mealActions';
 import { Button, FieldMessage, Screen, StackHeader, Text, TextField } from '../../components';
 import { InputCard } from '../../components/meals/InputCard';
 import { NutrientFields } from '../../components/meals/NutrientFields';
@@ -20,6 +25,14 @@ import { useReturnToMeals } from '../../hooks/useReturnToMeals';
 import { useSubmission } from '../../hooks/useSubmission';
 import type { ScreenProps } from '../../navigation/types';
 
+function DraftInputCard({ draft }: { draft: MealDraft }) {
+  const meal =
+    draft.source === 'text'
+      ? { text: draft.text, note: null }
+      : { text: null, note: draft.note ?? null };
+  return <InputCard isCompact meal={meal} />;
+}
+
 function StoredInputCard({ mealId }: { mealId: string }) {
   const meal = useOpenMeal(mealId);
   return meal ? <InputCard isCompact meal={meal} /> : null;
@@ -28,7 +41,7 @@ function StoredInputCard({ mealId }: { mealId: string }) {
 export function ManualMealScreen({ navigation, route }: ScreenProps<'ManualMeal'>) {
   const { t } = useTranslation();
   const existingMealId = route.params?.mealId;
-  const draftInput = route.params?.draftInput;
+  const draft = route.params?.draft;
   const hasFriends = Boolean(useCircle()?.friends.length);
   const returnToMeals = useReturnToMeals();
   const { placement, placementLabel, isPastDay, setSlot } = usePlacement(route.params);
@@ -46,9 +59,10 @@ export function ManualMealScreen({ navigation, route }: ScreenProps<'ManualMeal'
     setHasSubmitted(true);
     if (nameError || !nutrients) return false;
     const values = { name: name.trim(), nutrients };
+    const photoUri = draft?.source === 'photo' ? draft.photoUri : undefined;
     const change = existingMealId
       ? enterMealManually(existingMealId, values)
-      : logManualMeal(newMealId, placement, values);
+      : logManualMeal(newMealId, placement, values, photoUri);
     if (!(await saveChange(change))) return false;
     allowLeaving();
     if (existingMealId) navigation.popTo('Tabs');
@@ -68,7 +82,7 @@ export function ManualMealScreen({ navigation, route }: ScreenProps<'ManualMeal'
       }
     >
       {isPastDay && <Text variant="eyebrow">{placementLabel}</Text>}
-      {draftInput && <InputCard isCompact meal={draftInput} />}
+      {draft && <DraftInputCard draft={draft} />}
       {existingMealId ? <StoredInputCard mealId={existingMealId} /> : null}
       <TextField
         autoFocus

@@ -20,7 +20,8 @@ export function ProblemView({ meal }: { meal: LocalMeal }) {
   const problem = identifyProblem(meal);
   const isRejected = meal.rejectionCode !== null;
   const hasFoods = meal.foods.length > 0;
-  const isTemporary = problem === 'estimateFailed' || problem === 'rateLimited';
+  const isRetryPrimary = problem === 'estimateFailed';
+  const canRetry = !isRejected || problem === 'rateLimited';
 
   function retryEstimate(): void {
     if (isRejected) void saveChange(retryRejectedChange(meal.id));
@@ -45,7 +46,7 @@ export function ProblemView({ meal }: { meal: LocalMeal }) {
       {problem === 'subscriptionRequired' && (
         <Button label={t('meals.problems.subscribe')} onPress={openPaywall} />
       )}
-      {isTemporary && <Button label={t('meals.problems.retry')} onPress={retryEstimate} />}
+      {isRetryPrimary && <Button label={t('meals.problems.retry')} onPress={retryEstimate} />}
       {!isRejected && <DescribeField meal={meal} />}
       {hasFoods ? (
         <Button
@@ -61,7 +62,7 @@ export function ProblemView({ meal }: { meal: LocalMeal }) {
           onPress={openManualEntry}
         />
       )}
-      {!isTemporary && !isRejected && (
+      {canRetry && !isRetryPrimary && (
         <Button variant="link" label={t('meals.problems.retry')} onPress={retryEstimate} />
       )}
     </>

@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import type { PlanId } from '../../../services/billing';
 import { useProfile } from '../../../store/accountStore';
 import { isSubscribed } from '../../../store/allowance';
-import { logDraft, type MealDraft } from '../../../store/mealActions';
+import { logDraft } from '../../../store/mealActions';
 import {
   purchasePlan,
   restorePurchases,
@@ -16,19 +16,11 @@ import { Button, LegalLinks, Screen, showSnackbar, Text } from '../../components
 import { showSaveFailure } from '../../errorMessages';
 import { playSaveHaptic } from '../../haptics';
 import { useReturnToMeals } from '../../hooks/useReturnToMeals';
-import type { RootStackParamList, ScreenProps } from '../../navigation/types';
+import type { ScreenProps } from '../../navigation/types';
 import { spacing } from '../../styles/theme';
 import { OutcomeNotice } from './OutcomeNotice';
 import { PaywallBanner } from './PaywallBanner';
 import { PlanPicker } from './PlanPicker';
-
-function convertToManualEntry(draft: MealDraft): RootStackParamList['ManualMeal'] {
-  const draftInput =
-    draft.source === 'text'
-      ? { text: draft.text, note: null }
-      : { text: null, note: draft.note ?? null };
-  return { localDate: draft.localDate, slot: draft.slot, draftInput };
-}
 
 export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>) {
   const { t } = useTranslation();
@@ -93,7 +85,9 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>) {
             onPress={() =>
               navigation.replace(
                 'ManualMeal',
-                draft ? convertToManualEntry(draft) : { mealId: manualEntryMealId },
+                draft
+                  ? { localDate: draft.localDate, slot: draft.slot, draft }
+                  : { mealId: manualEntryMealId },
               )
             }
             style={styles.link}

@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { Plan } from '../../../services/billing';
 import { OptionCard, Text } from '../../components';
-import { useIsNarrow } from '../../hooks/useIsNarrow';
 
 const MONTHS_PER_YEAR = 12;
 
@@ -22,7 +21,7 @@ function formatMonthlyShare({ price, currencyCode }: Plan): string {
 
 export function PlanCard({ plan, isSelected, onPress }: PlanCardProps) {
   const { t } = useTranslation();
-  const isNarrow = useIsNarrow();
+
   return (
     <OptionCard
       title={t(`paywall.plans.${plan.id}.name`)}
@@ -34,7 +33,7 @@ export function PlanCard({ plan, isSelected, onPress }: PlanCardProps) {
       isSelected={isSelected}
       onPress={onPress}
       trailing={
-        <Text variant={isNarrow ? 'captionStrong' : 'value'} align="right" style={styles.price}>
+        <Text variant="value" align="right" style={styles.price}>
           {t(`paywall.plans.${plan.id}.price`, { price: plan.displayPrice })}
         </Text>
       }
