@@ -1,6 +1,7 @@
 import { execSync } from 'node:child_process';
 import { defineConfig } from '@playwright/test';
 import { API_PORT, API_URL } from './e2e/support/addresses';
+import { TEST_TIME_ZONE } from './e2e/support/dates';
 
 const EXPORT_PORT = API_PORT + 1;
 const serverCommand = (name: string): string =>
@@ -31,7 +32,7 @@ export default defineConfig({
     baseURL: metroUrl ?? exportedPreview.url,
     viewport: { width: 390, height: 844 },
     locale: 'en-GB',
-    timezoneId: 'UTC',
+    timezoneId: TEST_TIME_ZONE,
     actionTimeout: 15_000,
     screenshot: 'only-on-failure',
     launchOptions: {

@@ -1,40 +1,22 @@
-import { randomUUID } from 'node:crypto';
 import type { Locator, Page } from '@playwright/test';
-import { callApi, createAccount, type Account } from './support/accounts';
+import { callApi, createAccount, fetchAccountData } from './support/accounts';
+import { fillFields, getButton, getHeading, pressButton, selectTab } from './support/controls';
+import { getDateDaysAgo, getToday } from './support/dates';
 import { expect, test } from './support/fixtures';
+import { postMeal } from './support/mealApi';
 import {
   chooseMenuAction,
-  fillFields,
-  getButton,
   getDayKcal,
   getFoodRow,
   getMealRow,
   logManualMeal,
   openMeal,
 } from './support/meals';
-import { fetchAccountData, getDateDaysAgo, openTab } from './support/weights';
-
-function createMeal(account: Account, localDate: string, name: string, kcal = 500) {
-  const nutrients = { kcal, proteinG: 20, carbsG: 50, fatG: 20, fiberG: 5 };
-  const foods = [{ id: randomUUID(), name, amount: 1, unit: 'serving', nutrients }];
-  return callApi(account, 'POST', '/meals', {
-    id: randomUUID(),
-    source: 'manual',
-    localDate,
-    slot: 'lunch',
-    name,
-    foods,
-  });
-}
-
-function getDayHeading(page: Page, name: string): Locator {
-  return page.getByRole('heading', { name, exact: true });
-}
 
 async function openYesterday(page: Page): Promise<void> {
-  await openTab(page, 'Diary');
-  await getButton(page, 'Previous day').click();
-  await expect(getDayHeading(page, 'Yesterday')).toBeVisible();
+  await selectTab(page, 'Diary');
+  await pressButton(page, 'Previous day');
+  await expect(getHeading(page, 'Yesterday')).toBeVisible();
 }
 
 /** Uses touch events, because a mouse drag ends in a click and a finger's does not. */
@@ -61,7 +43,7 @@ test('a meal added with "+" while the Diary shows yesterday lands on yesterday',
   await expect(page.getByText('No meals on this day')).toBeVisible();
   await logManualMeal(page, 'Soup', { Calories: '300' });
 
-  await expect(getDayHeading(page, 'Yesterday')).toBeVisible();
+  await expect(getHeading(page, 'Yesterday')).toBeVisible();
   await expect(getMealRow(page, 'Soup')).toBeVisible();
   await expect
     .poll(async () => (await fetchAccountData(account)).meals)
@@ -71,14 +53,14 @@ test('a meal added with "+" while the Diary shows yesterday lands on yesterday',
 test('"+" on another tab adds to today, and the Diary keeps its day', async ({ page, device }) => {
   const account = await device.signUp();
   await openYesterday(page);
-  await openTab(page, 'Today');
+  await selectTab(page, 'Today');
   await logManualMeal(page, 'Soup', { Calories: '300' });
   await expect
     .poll(async () => (await fetchAccountData(account)).meals)
-    .toMatchObject([{ localDate: getDateDaysAgo(0) }]);
+    .toMatchObject([{ localDate: getToday() }]);
 
-  await openTab(page, 'Diary');
-  await expect(getDayHeading(page, 'Yesterday')).toBeVisible();
+  await selectTab(page, 'Diary');
+  await expect(getHeading(page, 'Yesterday')).toBeVisible();
 });
 
 test('a past day’s total equals its rows after a meal is edited, then deleted', async ({
@@ -86,17 +68,17 @@ test('a past day’s total equals its rows after a meal is edited, then deleted'
   device,
 }) => {
   const account = await device.signUp();
-  await createMeal(account, getDateDaysAgo(1), 'Soup', 300);
-  await createMeal(account, getDateDaysAgo(1), 'Pie', 450);
+  await postMeal(account, 'Soup', { localDate: getDateDaysAgo(1), kcal: 300 });
+  await postMeal(account, 'Pie', { localDate: getDateDaysAgo(1), kcal: 450 });
   await openYesterday(page);
   await expect(getDayKcal(page)).toHaveText('750');
 
   await openMeal(page, 'Soup');
   await getFoodRow(page, 'Soup').click();
   await fillFields(page, { Amount: '2' });
-  await getButton(page, 'Save').click();
+  await pressButton(page, 'Save');
   await expect(getFoodRow(page, 'Soup')).toContainText('600');
-  await getButton(page, 'Back').click();
+  await pressButton(page, 'Back');
   await expect(getMealRow(page)).toHaveText([/600\s*kcal/, /450\s*kcal/]);
   await expect(getDayKcal(page)).toHaveText('1,050');
 
@@ -133,29 +115,36 @@ test('tapping Previous day ten times quickly shows only the last day’s rows', 
 }) => {
   const account = await createAccount();
   for (let daysAgo = 0; daysAgo <= 11; daysAgo++) {
-    await createMeal(account, getDateDaysAgo(daysAgo), `Lunch ${daysAgo} days ago`);
+    await postMeal(account, `Lunch ${daysAgo} days ago`, {
+      localDate: getDateDaysAgo(daysAgo),
+      kcal: 500,
+    });
   }
   await device.signIn(account);
-  await openTab(page, 'Diary');
+  await selectTab(page, 'Diary');
   await getButton(page, 'Previous day').click({ clickCount: 10 });
 
   await expect(getMealRow(page)).toHaveText([/Lunch 10 days ago/]);
   await expect(getDayKcal(page)).toHaveText('500');
 });
 
-test('swiping a meal row changes the day without opening the meal, and stops at today', async ({
-  page,
-  device,
-}) => {
+test('swiping a meal row changes the day without opening the meal', async ({ page, device }) => {
   await device.signUp({ historyDayCount: 2 });
-  await openTab(page, 'Diary');
+  await selectTab(page, 'Diary');
   await swipe(page, getMealRow(page).first(), 'right');
-  await expect(getDayHeading(page, 'Yesterday')).toBeVisible();
+  await expect(getHeading(page, 'Yesterday')).toBeVisible();
 
   await swipe(page, getMealRow(page).first(), 'left');
-  await expect(getDayHeading(page, 'Today')).toBeVisible();
+  await expect(getHeading(page, 'Today')).toBeVisible();
+});
+
+test('no day follows today', async ({ page, device }) => {
+  await device.signUp({ historyDayCount: 1 });
+  await selectTab(page, 'Diary');
+
   await swipe(page, getMealRow(page).first(), 'left');
-  await expect(getDayHeading(page, 'Today')).toBeVisible();
+
+  await expect(getHeading(page, 'Today')).toBeVisible();
   await expect(getButton(page, 'Next day')).toBeDisabled();
 });
 
@@ -165,37 +154,40 @@ test.describe('on Wednesday, 2027-03-31 in Europe/Berlin', () => {
   test.beforeEach(async ({ page, device }) => {
     await page.clock.setSystemTime('2027-03-31T12:00:00+02:00');
     await device.signUp();
-    await openTab(page, 'Diary');
+    await selectTab(page, 'Diary');
   });
 
   test('stepping across the start of daylight saving time skips and repeats no day', async ({
     page,
   }) => {
     for (const heading of ['Yesterday', 'Monday, Mar 29', 'Sunday, Mar 28', 'Saturday, Mar 27']) {
-      await getButton(page, 'Previous day').click();
-      await expect(getDayHeading(page, heading)).toBeVisible();
+      await pressButton(page, 'Previous day');
+      await expect(getHeading(page, heading)).toBeVisible();
     }
     for (const heading of ['Sunday, Mar 28', 'Monday, Mar 29']) {
-      await getButton(page, 'Next day').click();
-      await expect(getDayHeading(page, heading)).toBeVisible();
+      await pressButton(page, 'Next day');
+      await expect(getHeading(page, heading)).toBeVisible();
     }
   });
 
-  test('the week strip offers no future day, and a swipe goes back a week', async ({ page }) => {
+  test('the week strip offers no future day', async ({ page }) => {
     await expect(page.getByRole('radio', { name: 'Thursday, April 1' })).toBeDisabled();
+  });
+
+  test('swiping the week strip goes back a week', async ({ page }) => {
     await swipe(page, page.getByRole('radiogroup', { name: 'Week' }), 'right');
-    await expect(getDayHeading(page, 'Wednesday, Mar 24')).toBeVisible();
+    await expect(getHeading(page, 'Wednesday, Mar 24')).toBeVisible();
     await page.getByRole('radio', { name: 'Friday, March 26' }).click();
-    await expect(getDayHeading(page, 'Friday, Mar 26')).toBeVisible();
+    await expect(getHeading(page, 'Friday, Mar 26')).toBeVisible();
   });
 
   test('the calendar opens a day, and "Go to today" returns', async ({ page }) => {
-    await getButton(page, 'Choose a date').click();
+    await pressButton(page, 'Choose a date');
     await page.getByTestId('react-native-paper-dates-day-2027-2-9').click();
-    await getButton(page, 'Done').click();
-    await expect(getDayHeading(page, 'Tuesday, Mar 9')).toBeVisible();
-    await getButton(page, 'Go to today').click();
-    await expect(getDayHeading(page, 'Today')).toBeVisible();
+    await pressButton(page, 'Done');
+    await expect(getHeading(page, 'Tuesday, Mar 9')).toBeVisible();
+    await pressButton(page, 'Go to today');
+    await expect(getHeading(page, 'Today')).toBeVisible();
   });
 });
 
@@ -216,28 +208,32 @@ for (const [timezoneId, time] of [
       await expect(page.getByText('Tuesday, Apr 20')).toBeVisible();
       await expect(getMealRow(page, 'Soup')).toBeVisible();
 
-      await openTab(page, 'Diary');
+      await selectTab(page, 'Diary');
       await expect(page.getByRole('radio', { name: 'Tuesday, April 20' })).toBeChecked();
       await expect(getMealRow(page, 'Soup')).toBeVisible();
     });
   });
 }
 
-test('backgrounded at 23:55 and resumed offline at 00:05, Today is empty', async ({
-  page,
-  device,
-}) => {
-  await page.clock.setSystemTime('2027-04-20T23:55:00Z');
-  await device.signUp();
-  await logManualMeal(page, 'Soup', { Calories: '300' });
-  await expect(getMealRow(page, 'Soup')).toBeVisible();
+test.describe('in UTC', () => {
+  test.use({ timezoneId: 'UTC' });
 
-  await device.setOffline(true);
-  // Timers do not run in the background, so only the clock advances.
-  await page.clock.setSystemTime('2027-04-21T00:05:00Z');
-  await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+  test('backgrounded at 23:55 and resumed offline at 00:05, Today is empty', async ({
+    page,
+    device,
+  }) => {
+    await page.clock.setSystemTime('2027-04-20T23:55:00Z');
+    await device.signUp();
+    await logManualMeal(page, 'Soup', { Calories: '300' });
+    await expect(getMealRow(page, 'Soup')).toBeVisible();
 
-  await expect(page.getByText('No meals yet today')).toBeVisible();
-  await openYesterday(page);
-  await expect(getMealRow(page, 'Soup')).toBeVisible();
+    await device.setOffline(true);
+    // Timers do not run in the background, so only the clock advances.
+    await page.clock.setSystemTime('2027-04-21T00:05:00Z');
+    await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+
+    await expect(page.getByText('No meals yet today')).toBeVisible();
+    await openYesterday(page);
+    await expect(getMealRow(page, 'Soup')).toBeVisible();
+  });
 });

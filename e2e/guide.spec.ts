@@ -1,15 +1,7 @@
 import type { Page } from '@playwright/test';
-import {
-  chooseOption,
-  completeSetupSteps,
-  confirmDialog,
-  fillBirthDate,
-  getHeading,
-  openSettings,
-  pressButton,
-} from './support/accountScreens';
+import { completeSetupSteps, fillBirthDate, openSettings } from './support/accountScreens';
+import { chooseOption, confirmDialog, getField, getHeading, pressButton } from './support/controls';
 import { expect, test } from './support/fixtures';
-import { getField } from './support/meals';
 
 async function openGuides(page: Page) {
   await openSettings(page);

@@ -1,13 +1,13 @@
+import type { Page } from '@playwright/test';
 import { callApi } from './support/accounts';
+import { fillFields, getButton, getField, getHeading, pressButton } from './support/controls';
+import { getToday } from './support/dates';
 import { expect, test } from './support/fixtures';
+import { fetchTodayMeals } from './support/mealApi';
 import {
   chooseAddOption,
   expectToday,
-  fetchTodayMeals,
-  fillFields,
-  getButton,
   getDayKcal,
-  getField,
   getFoodRow,
   getMealRow,
   getMealSummary,
@@ -18,6 +18,16 @@ import {
   typeAndOpenMeal,
   typeMeal,
 } from './support/meals';
+
+/** Stands in for the system's text size, which the browser preview does not apply. */
+function doubleTextSize(page: Page): Promise<void> {
+  return page.locator('div[dir="auto"], input').evaluateAll((elements) => {
+    for (const element of elements) {
+      const { fontSize } = getComputedStyle(element);
+      Object.assign(element.style, { fontSize: `calc(2 * ${fontSize})`, lineHeight: 'normal' });
+    }
+  });
+}
 
 test.describe('typing a meal', () => {
   test('"two eggs and toast" becomes a ready meal with five nutrients, and updates the totals', async ({
@@ -43,18 +53,18 @@ test.describe('typing a meal', () => {
   }) => {
     await device.signUp();
 
-    await getButton(page, 'Type').click();
+    await pressButton(page, 'Type');
     await expect(getField(page, 'What did you eat?')).toBeFocused();
     await expect(page.getByRole('radio', { checked: true })).toHaveCount(1);
     await page.keyboard.type('a banana');
-    await getButton(page, 'Estimate').click();
+    await pressButton(page, 'Estimate');
 
     await expect(getMealRow(page, 'Banana')).toContainText('kcal');
   });
 
   test('a double tap on Estimate logs one meal and opens no Paywall', async ({ device, page }) => {
     const account = await device.signUp({ plan: 'free' });
-    await getButton(page, 'Type').click();
+    await pressButton(page, 'Type');
     await getField(page, 'What did you eat?').fill('a banana');
 
     await getButton(page, 'Estimate').dblclick();
@@ -75,23 +85,23 @@ test.describe('typing a meal', () => {
 
   test('closing the form asks before it discards the text', async ({ device, page }) => {
     await device.signUp();
-    await getButton(page, 'Type').click();
+    await pressButton(page, 'Type');
     await getField(page, 'What did you eat?').fill('a banana');
 
-    await getButton(page, 'Close').click();
-    await getButton(page, 'Keep editing').click();
+    await pressButton(page, 'Close');
+    await pressButton(page, 'Keep editing');
 
     await expect(getField(page, 'What did you eat?')).toHaveValue('a banana');
   });
 
   test('a sync event keeps the focus and the draft', async ({ device, page }) => {
     const account = await device.signUp();
-    await getButton(page, 'Type').click();
+    await pressButton(page, 'Type');
     await getField(page, 'What did you eat?').pressSequentially('a ban');
 
     await callApi(account, 'POST', '/meals', {
       id: crypto.randomUUID(),
-      localDate: new Date().toISOString().slice(0, 10),
+      localDate: getToday(),
       slot: 'snack',
       source: 'text',
       text: 'an apple',
@@ -126,7 +136,7 @@ test.describe('typing a meal', () => {
     expect((await fetchTodayMeals(account))[0]?.confidence).toBeLessThan(0.6);
 
     await openMeal(page, 'Needs review');
-    await getButton(page, 'Looks right').click();
+    await pressButton(page, 'Looks right');
 
     await expectToday(page);
     await expect(getMealRow(page)).not.toContainText('Needs review');
@@ -153,13 +163,13 @@ test.describe('the follow-up question', () => {
 
   test('accepts an answer in free text', async ({ page }) => {
     await getField(page, 'Or say it your way').fill('200 g');
-    await getButton(page, 'Send answer').click();
+    await pressButton(page, 'Send answer');
 
     await expect(getFoodRow(page, 'Pasta')).toContainText('200 g');
   });
 
   test('"I’m not sure" gives a typical portion that needs review', async ({ page }) => {
-    await getButton(page, 'I’m not sure').click();
+    await pressButton(page, 'I’m not sure');
 
     await expect(getMealSummary(page)).toContainText('Needs review');
   });
@@ -174,15 +184,21 @@ test.describe('text without food', () => {
 
   test('can be described again, on the unspent free estimate', async ({ page }) => {
     await getField(page, 'Describe it instead').fill('a banana');
-    await getButton(page, 'Estimate from this description').click();
+    await pressButton(page, 'Estimate from this description');
 
     await expect(getFoodRow(page, 'Banana')).toContainText('kcal');
   });
 
+  test('is not offered as the name of a manual entry', async ({ page }) => {
+    await pressButton(page, 'Enter manually');
+
+    await expect(getField(page, 'Name')).toHaveValue('');
+  });
+
   test('can be entered manually, as the same meal', async ({ page }) => {
-    await getButton(page, 'Enter manually').click();
+    await pressButton(page, 'Enter manually');
     await fillFields(page, { Name: 'Stew', Calories: '450' });
-    await getButton(page, 'Save').click();
+    await pressButton(page, 'Save');
 
     await expect(getMealRow(page)).toHaveText([/Stew.*450 kcal/]);
   });
@@ -190,7 +206,7 @@ test.describe('text without food', () => {
   test('Retry sends the meal to the estimator again', async ({ page }) => {
     const response = page.waitForResponse((candidate) => candidate.url().endsWith('/retry'));
 
-    await getButton(page, 'Retry').click();
+    await pressButton(page, 'Retry');
 
     expect(await (await response).json()).toMatchObject({ status: 'estimating' });
   });
@@ -218,11 +234,16 @@ test.describe('entering a meal manually', () => {
     await expect(getField(page, 'Name')).toHaveValue('Stew');
   });
 
-  test('keeps the bottom field and Save visible at 360×640', async ({ device, page }) => {
+  test('keeps the bottom field and Save visible at 360×640 with doubled text', async ({
+    device,
+    page,
+  }) => {
     await page.setViewportSize({ width: 360, height: 640 });
     await device.signUp();
     await chooseAddOption(page, 'Enter manually');
 
+    await getField(page, 'Fiber').waitFor();
+    await doubleTextSize(page);
     await getField(page, 'Fiber').click();
 
     await expect(getField(page, 'Fiber')).toBeInViewport({ ratio: 1 });
@@ -235,17 +256,17 @@ test.describe('the "+" modal', () => {
     await device.signUp({ plan: 'freeUsed' });
     await logManualMeal(page, 'Protein bar', { Calories: '210' });
 
-    await getButton(page, 'Add a meal').click();
+    await pressButton(page, 'Add a meal');
     await page.getByRole('button', { name: 'Log again: Protein bar' }).click();
     await expect(getDayKcal(page)).toHaveText('420');
-    await getButton(page, 'Undo').click();
+    await pressButton(page, 'Undo');
 
     await expect(getDayKcal(page)).toHaveText('210');
   });
 
   test('passes the chosen slot on to the form', async ({ device, page }) => {
     await device.signUp();
-    await getButton(page, 'Add a meal').click();
+    await pressButton(page, 'Add a meal');
     await page.getByRole('button', { name: '· Today' }).click();
     const slot = await page.getByRole('radio', { checked: false }).first().innerText();
 
@@ -257,12 +278,15 @@ test.describe('the "+" modal', () => {
   });
 });
 
-test('the hero card opens Guides, and its info icon opens Sources', async ({ device, page }) => {
+test('the hero card’s info icon opens Sources', async ({ device, page }) => {
   await device.signUp();
 
-  await getButton(page, 'Where these numbers come from').click();
-  await expect(page.getByRole('heading', { name: 'Sources', exact: true })).toBeVisible();
-  await getButton(page, 'Back').click();
+  await pressButton(page, 'Where these numbers come from');
+  await expect(getHeading(page, 'Sources')).toBeVisible();
+});
+
+test('the hero card opens Guides', async ({ device, page }) => {
+  await device.signUp();
   await page.getByRole('button', { name: 'Open your guides' }).click();
 
   await expect(page.getByRole('heading', { name: 'Your guide' })).toBeVisible();

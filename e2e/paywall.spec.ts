@@ -1,7 +1,7 @@
 import { differenceInDays } from 'date-fns';
 import type { Profile } from '../src/api/types';
 import { callApi } from './support/accounts';
-import { chooseOption, openSettings, pressButton } from './support/accountScreens';
+import { openSettings } from './support/accountScreens';
 import { API_URL } from './support/addresses';
 import {
   DRAFT_TEXT,
@@ -9,24 +9,14 @@ import {
   runPanelAction,
   setStoreResponse,
 } from './support/billing';
+import { chooseOption, fillFields, getButton, getField, pressButton } from './support/controls';
 import { expect, test } from './support/fixtures';
-import {
-  expectToday,
-  fetchTodayMeals,
-  fillFields,
-  getButton,
-  getField,
-  getMealRow,
-  snapMeal,
-  typeMeal,
-} from './support/meals';
+import { fetchTodayMeals } from './support/mealApi';
+import { expectToday, getMealRow, snapMeal, typeMeal } from './support/meals';
 
 const ESTIMATED_DRAFT = /Banana.*kcal/;
 
-test('acceptance 3: a second meal opens the Paywall and sends no estimate request', async ({
-  device,
-  page,
-}) => {
+test('a second meal opens the Paywall and sends no estimate request', async ({ device, page }) => {
   const account = await device.signUp({ plan: 'free' });
   await typeMeal(page, 'two eggs and toast');
   await expect(getMealRow(page)).toContainText('kcal');
@@ -50,6 +40,19 @@ test('the kept photo is estimated after a purchase', async ({ device, page }) =>
   await pressButton(page, 'Subscribe');
 
   await expect(getMealRow(page)).toContainText('kcal');
+});
+
+test('the kept photo is attached to a manual entry', async ({ device, page }) => {
+  const account = await device.signUp({ plan: 'freeUsed' });
+  await snapMeal(page, 'orange.jpg');
+
+  await pressButton(page, 'Enter this meal manually');
+  await fillFields(page, { Name: 'Orange', Calories: '60' });
+  await pressButton(page, 'Save');
+
+  await expect
+    .poll(() => fetchTodayMeals(account))
+    .toMatchObject([{ source: 'manual', photoKey: expect.any(String) }]);
 });
 
 test('the chosen plan is purchased from Settings', async ({ device, page }) => {
@@ -113,11 +116,17 @@ test.describe('with a typed draft', () => {
 
   test('it can be entered manually', async ({ page }) => {
     await pressButton(page, 'Enter this meal manually');
-    await expect(getField(page, 'Name')).toHaveValue(new RegExp(DRAFT_TEXT, 'i'));
-    await fillFields(page, { Calories: '105' });
+    await fillFields(page, { Name: 'Fruit', Calories: '105' });
     await pressButton(page, 'Save');
 
-    await expect(getMealRow(page)).toHaveText([/banana.*105/i]);
+    await expect(getMealRow(page)).toHaveText([/Fruit.*105/]);
+  });
+
+  test('manual entry quotes it, and leaves the name that friends see empty', async ({ page }) => {
+    await pressButton(page, 'Enter this meal manually');
+
+    await expect(page.getByText(`“${DRAFT_TEXT}”`)).toBeVisible();
+    await expect(getField(page, 'Name')).toHaveValue('');
   });
 
   for (const [response, message] of [

@@ -1,14 +1,7 @@
+import { getButton, getField, pressButton } from './support/controls';
 import { expect, test } from './support/fixtures';
-import {
-  expectToday,
-  fetchTodayMeals,
-  getButton,
-  getField,
-  getFoodRow,
-  getMealRow,
-  openMeal,
-  snapMeal,
-} from './support/meals';
+import { fetchTodayMeals } from './support/mealApi';
+import { expectToday, getFoodRow, getMealRow, openMeal, snapMeal } from './support/meals';
 
 test.describe('with the camera allowed', () => {
   test.use({ permissions: ['camera'] });
@@ -16,8 +9,8 @@ test.describe('with the camera allowed', () => {
   test('the shutter logs a photo in two taps and returns to Today', async ({ device, page }) => {
     const account = await device.signUp();
 
-    await getButton(page, 'Snap').click();
-    await getButton(page, 'Take photo').click();
+    await pressButton(page, 'Snap');
+    await pressButton(page, 'Take photo');
 
     await expectToday(page);
     await expect(getMealRow(page)).toHaveCount(1);
@@ -66,10 +59,10 @@ test.describe('with the camera allowed', () => {
 
   test('a file that is no photo is explained, and logs nothing', async ({ device, page }) => {
     const account = await device.signUp();
-    await getButton(page, 'Snap').click();
+    await pressButton(page, 'Snap');
     const fileChooser = page.waitForEvent('filechooser');
 
-    await getButton(page, 'Choose a photo').click();
+    await pressButton(page, 'Choose a photo');
     await (
       await fileChooser
     ).setFiles({ name: 'notes.jpg', mimeType: 'image/jpeg', buffer: Buffer.from('notes') });
@@ -88,7 +81,7 @@ test.describe('with the camera allowed', () => {
 
     await snapMeal(page, 'orange.jpg');
     await expect(getButton(page, 'Subscribe')).toBeVisible();
-    await getButton(page, 'Close').click();
+    await pressButton(page, 'Close');
 
     await expect(getButton(page, 'Use this photo')).toBeVisible();
     expect(requestUrls.filter((url) => /\/(media|meals)$/.test(url))).toEqual([]);
@@ -104,7 +97,7 @@ test.describe('with the camera allowed', () => {
     await expect(page.getByText('We didn’t spot any food')).toBeVisible();
 
     await getField(page, 'Describe it instead').fill('a banana');
-    await getButton(page, 'Estimate from this description').click();
+    await pressButton(page, 'Estimate from this description');
 
     await expect(getFoodRow(page)).toHaveText([/Banana/]);
   });
@@ -130,7 +123,7 @@ test.describe('an unsure photo', () => {
 
   test('is estimated again from words, as part of the same free meal', async ({ page }) => {
     await getField(page, 'Describe it instead').fill('a banana');
-    await getButton(page, 'Estimate from this description').click();
+    await pressButton(page, 'Estimate from this description');
 
     await expect(getFoodRow(page)).toHaveText([/Banana/]);
     await expect(page.getByText('Which is closest?')).toHaveCount(0);
@@ -143,11 +136,11 @@ test('with the camera denied, the gallery, Type and a link to settings remain', 
 }) => {
   await device.signUp();
 
-  await getButton(page, 'Snap').click();
+  await pressButton(page, 'Snap');
 
   await expect(page.getByText('The camera is off for Forkful')).toBeVisible();
   await expect(getButton(page, 'Choose a photo')).toBeEnabled();
   await expect(getButton(page, 'Open phone settings')).toBeEnabled();
-  await getButton(page, 'Type it instead').click();
+  await pressButton(page, 'Type it instead');
   await expect(getField(page, 'What did you eat?')).toBeFocused();
 });

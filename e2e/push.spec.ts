@@ -1,12 +1,12 @@
-import { pressButton } from './support/accountScreens';
 import { API_URL } from './support/addresses';
 import { runPanelAction } from './support/billing';
+import { pressButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { getMealRow, getMealSummary, snapMeal, typeMeal } from './support/meals';
 
 const READY_TEXT = 'Your meal estimate is ready';
 
-test('acceptance 4: a push arrives in the background, and the meal is ready on return', async ({
+test('a push arrives in the background, and the meal is ready on return', async ({
   device,
   page,
 }) => {

@@ -1,6 +1,6 @@
-import { chooseOption, getHeading, openSettings, pressButton } from './support/accountScreens';
+import { openSettings } from './support/accountScreens';
+import { chooseOption, getField, getHeading, pressButton } from './support/controls';
 import { expect, test } from './support/fixtures';
-import { getField } from './support/meals';
 
 test('tapping a reminder opens Add a meal on its slot', async ({ page, device }) => {
   await device.signUp();

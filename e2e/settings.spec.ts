@@ -1,16 +1,10 @@
 import { readFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
-import { callApi, createAccount } from './support/accounts';
-import {
-  chooseOption,
-  confirmDialog,
-  createHandle,
-  getHeading,
-  openSettings,
-  pressButton,
-} from './support/accountScreens';
+import { callApi, createAccount, createHandle } from './support/accounts';
+import { openSettings } from './support/accountScreens';
+import { chooseOption, confirmDialog, getField, getHeading, pressButton } from './support/controls';
 import { expect, test } from './support/fixtures';
-import { getField, logManualMeal } from './support/meals';
+import { logManualMeal } from './support/meals';
 
 const WHITE = 'rgb(255, 255, 255)';
 
@@ -90,11 +84,8 @@ test('signing out warns about a meal that is not synchronized', async ({ page, d
   await expect(getField(page, 'Email address')).toBeVisible();
 });
 
-test('a taken handle is refused, and a free one is saved in lower case', async ({
-  page,
-  device,
-}) => {
-  const [takenHandle, freeHandle] = [createHandle(), createHandle()];
+test('a taken handle is refused', async ({ page, device }) => {
+  const takenHandle = createHandle();
   await createAccount({ handle: takenHandle });
   await device.signUp();
   await openSettings(page);
@@ -103,6 +94,13 @@ test('a taken handle is refused, and a free one is saved in lower case', async (
   await getField(page, 'Your handle').fill(takenHandle);
   await pressButton(page, 'Save');
   await expect(page.getByText('That handle is taken.')).toBeVisible();
+});
+
+test('a handle is saved in lower case, without its “@”', async ({ page, device }) => {
+  const freeHandle = createHandle();
+  await device.signUp();
+  await openSettings(page);
+  await pressButton(page, /^Handle/);
   await getField(page, 'Your handle').fill(`@${freeHandle.toUpperCase()}`);
   await pressButton(page, 'Save');
 

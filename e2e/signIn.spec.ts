@@ -1,14 +1,8 @@
-import { createAccount } from './support/accounts';
-import {
-  createEmail,
-  getHeading,
-  getLatestCode,
-  pressButton,
-  submitEmail,
-} from './support/accountScreens';
+import { createAccount, createEmail, getLatestCode } from './support/accounts';
+import { submitEmail } from './support/accountScreens';
 import { API_URL } from './support/addresses';
+import { getField, getHeading, pressButton } from './support/controls';
 import { expect, test } from './support/fixtures';
-import { getField } from './support/meals';
 
 test.beforeEach(({ page }) => page.goto('/'));
 

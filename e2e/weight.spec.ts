@@ -1,13 +1,11 @@
-import { createAccount } from './support/accounts';
+import { createAccount, fetchAccountData } from './support/accounts';
+import { getField, pressButton, selectTab } from './support/controls';
+import { getDateDaysAgo } from './support/dates';
 import { expect, test } from './support/fixtures';
 import {
   addWeight,
   createWeight,
-  fetchAccountData,
-  getDateDaysAgo,
-  getWeightField,
   getWeightRow,
-  openTab,
   refuseNewWeights,
   saveWeightForm,
 } from './support/weights';
@@ -18,16 +16,16 @@ test('151 lb and 233 lb are unchanged after saving, synchronizing and reopening'
   createDevice,
 }) => {
   const account = await device.signUp();
-  await openTab(page, 'Weight');
+  await selectTab(page, 'Weight');
   await addWeight(page, '151', 'lb');
   await addWeight(page, '233');
 
   const otherDevice = await createDevice();
   await otherDevice.signIn(account);
-  await openTab(otherDevice.page, 'Weight');
+  await selectTab(otherDevice.page, 'Weight');
   for (const pounds of ['151', '233']) {
     await getWeightRow(otherDevice.page, `${pounds} lb`).click();
-    await expect(getWeightField(otherDevice.page)).toHaveValue(pounds);
+    await expect(getField(otherDevice.page, 'Weight')).toHaveValue(pounds);
     await saveWeightForm(otherDevice.page);
   }
   await expect(otherDevice.page.getByTestId('weight-row')).toHaveText([/233 lb/, /151 lb/]);
@@ -36,7 +34,7 @@ test('151 lb and 233 lb are unchanged after saving, synchronizing and reopening'
 test('editing a note in another unit keeps the stored weight', async ({ page, device }) => {
   const account = await device.signUp();
   await createWeight(account, { date: getDateDaysAgo(1), weightKg: 70.35 });
-  await openTab(page, 'Weight');
+  await selectTab(page, 'Weight');
   await getWeightRow(page, '70.35 kg').click();
   await page.getByRole('radio', { name: 'lb' }).click();
   await page.getByRole('textbox', { name: 'Note' }).fill('After a run');
@@ -50,10 +48,10 @@ test('editing a note in another unit keeps the stored weight', async ({ page, de
 
 test('an edited weight updates the list and the chart', async ({ page, device }) => {
   await device.signUp();
-  await openTab(page, 'Weight');
+  await selectTab(page, 'Weight');
   await addWeight(page, '70');
   await getWeightRow(page, '70 kg').click();
-  await getWeightField(page).fill('70,5');
+  await getField(page, 'Weight').fill('70,5');
   await saveWeightForm(page);
 
   await expect(page.getByTestId('weight-row')).toHaveText([/70\.5 kg/]);
@@ -62,38 +60,38 @@ test('an edited weight updates the list and the chart', async ({ page, device })
 
 test('Undo restores a deleted entry', async ({ page, device }) => {
   await device.signUp();
-  await openTab(page, 'Weight');
+  await selectTab(page, 'Weight');
   await addWeight(page, '70');
   await getWeightRow(page, '70 kg').click();
-  await page.getByRole('button', { name: 'Delete entry' }).click();
+  await pressButton(page, 'Delete entry');
   await expect(page.getByText('No entries yet')).toBeVisible();
 
-  await page.getByRole('button', { name: 'Undo' }).click();
+  await pressButton(page, 'Undo');
   await expect(getWeightRow(page, '70 kg')).toBeVisible();
 });
 
 test('closing the form asks before it discards a typed weight', async ({ page, device }) => {
   await device.signUp();
-  await openTab(page, 'Weight');
-  await page.getByRole('button', { name: 'Add weight' }).click();
-  await getWeightField(page).fill('70');
-  await page.getByRole('button', { name: 'Close' }).click();
-  await page.getByRole('button', { name: 'Keep editing' }).click();
-  await expect(getWeightField(page)).toHaveValue('70');
+  await selectTab(page, 'Weight');
+  await pressButton(page, 'Add weight');
+  await getField(page, 'Weight').fill('70');
+  await pressButton(page, 'Close');
+  await pressButton(page, 'Keep editing');
+  await expect(getField(page, 'Weight')).toHaveValue('70');
 });
 
 test('a new entry changes the guide only when the offer is accepted', async ({ page, device }) => {
   const account = await device.signUp();
-  await openTab(page, 'Weight');
+  await selectTab(page, 'Weight');
   await addWeight(page, '65');
-  await page.getByRole('button', { name: 'Not now' }).click();
+  await pressButton(page, 'Not now');
   await expect.poll(async () => (await fetchAccountData(account)).weights).toHaveLength(1);
   expect((await fetchAccountData(account)).guides).toMatchObject([{ calorieGuide: 1820 }]);
 
   await addWeight(page, '66');
   await expect(page.getByText('At 66 kg it would be 1,900 kcal.')).toBeVisible();
-  await page.getByRole('button', { name: 'Use 66 kg' }).click();
-  await openTab(page, 'Today');
+  await pressButton(page, 'Use 66 kg');
+  await selectTab(page, 'Today');
   await expect(page.getByText('of your 1,900 kcal guide')).toBeVisible();
 });
 
@@ -103,12 +101,12 @@ test('an entry that the server refused is shown and can be sent again', async ({
 }) => {
   const account = await device.signUp();
   await refuseNewWeights(page);
-  await openTab(page, 'Weight');
+  await selectTab(page, 'Weight');
   await addWeight(page, '70');
   await expect(page.getByText('couldn’t save this change')).toBeVisible();
 
   await page.unroute('**/weights');
-  await page.getByRole('button', { name: 'Try again' }).click();
+  await pressButton(page, 'Try again');
   await expect.poll(async () => (await fetchAccountData(account)).weights).toHaveLength(1);
   await expect(page.getByText('couldn’t save this change')).toBeHidden();
 });
@@ -120,7 +118,7 @@ test('scrolling reaches the oldest entry of a long list', async ({ page, device 
   }
   await createWeight(account, { date: getDateDaysAgo(300), weightKg: 75, note: 'The first one' });
   await device.signIn(account);
-  await openTab(page, 'Weight');
+  await selectTab(page, 'Weight');
   await page.getByTestId('weight-row').first().hover();
   await expect(async () => {
     await page.mouse.wheel(0, 2000);
@@ -139,7 +137,7 @@ test.describe('in America/Los_Angeles', () => {
     await createWeight(account, { date: '2027-04-20', weightKg: 70 });
     await page.clock.setSystemTime('2027-04-23T12:00:00-07:00');
     await device.signIn(account);
-    await openTab(page, 'Weight');
+    await selectTab(page, 'Weight');
 
     await expect(getWeightRow(page, '70 kg')).toContainText('Tuesday, Apr 20');
     await expect(page.getByRole('img', { name: '70 kg on Apr 20' })).toBeVisible();

@@ -1,17 +1,13 @@
 import type { Page } from '@playwright/test';
+import { createEmail, getLatestCode } from '../support/accounts';
 import {
-  chooseOption,
   completeSetupSteps,
-  createEmail,
   fillBirthDate,
-  getHeading,
-  getLatestCode,
   openSettings,
-  pressButton,
   submitEmail,
 } from '../support/accountScreens';
+import { chooseOption, getField, getHeading, pressButton } from '../support/controls';
 import { expect, test } from '../support/fixtures';
-import { getField } from '../support/meals';
 import { captureScreen } from '../support/screenshots';
 
 async function scrollToHeading(page: Page, name: string) {
@@ -37,6 +33,13 @@ test('sign-in', async ({ page, device }) => {
   );
   await expect(page.getByRole('alert')).toBeVisible();
   await captureScreen(page, 'code-incorrect');
+});
+
+test('a failed startup', async ({ page }) => {
+  await page.route('**/*.wasm*', (route) => route.abort());
+  await page.goto('/');
+  await getHeading(page, 'Forkful couldn’t open').waitFor();
+  await captureScreen(page, 'startup-failed');
 });
 
 test('guide setup', async ({ page, device }) => {

@@ -1,19 +1,17 @@
-import { callApi } from '../support/accounts';
-import { createHandle, getHeading, pressButton } from '../support/accountScreens';
+import { callApi, createHandle } from '../support/accounts';
 import { API_URL } from '../support/addresses';
 import {
-  chooseMenuAction,
+  chooseMemberAction,
   createFriend,
   createMember,
   getSharedMeals,
   openSharedMeal,
-  postMeal,
   searchHandle,
-  selectTab,
   sendRequest,
 } from '../support/circle';
+import { getField, getHeading, pressButton, selectTab } from '../support/controls';
 import { expect, test } from '../support/fixtures';
-import { getField } from '../support/meals';
+import { postMeal } from '../support/mealApi';
 import { captureScreen } from '../support/screenshots';
 
 test('friends and their meals', async ({ page, device }) => {
@@ -35,7 +33,7 @@ test('friends and their meals', async ({ page, device }) => {
   await pressButton(page, 'Options for @jonas');
   await captureScreen(page, 'circle-menu');
   await pressButton(page, 'Close');
-  await chooseMenuAction(page, 'Report');
+  await chooseMemberAction(page, 'Report');
   await pressButton(page, 'Send report');
   await captureScreen(page, 'circle-report');
   await pressButton(page, 'Close');

@@ -1,11 +1,11 @@
 import { createAccount } from '../support/accounts';
+import { pressButton, selectTab } from '../support/controls';
 import { expect, test } from '../support/fixtures';
 import { captureScreen } from '../support/screenshots';
-import { openTab } from '../support/weights';
 
 test('days with and without meals', async ({ page, device }) => {
   await device.signUp({ historyDayCount: 12 });
-  await openTab(page, 'Diary');
+  await selectTab(page, 'Diary');
   const previousDay = page.getByRole('button', { name: 'Previous day' });
   await previousDay.click({ clickCount: 2 });
   await expect(page.getByTestId('daily-average')).toBeVisible();
@@ -18,7 +18,7 @@ test('days with and without meals', async ({ page, device }) => {
   await expect(page.getByText('No meals on this day')).toBeVisible();
   await captureScreen(page, 'diary-empty');
 
-  await page.getByRole('button', { name: 'Choose a date' }).click();
+  await pressButton(page, 'Choose a date');
   await captureScreen(page, 'diary-calendar');
 });
 
@@ -27,10 +27,10 @@ test('an unfinished first download', async ({ page, device }) => {
   const { promise: connectionLoss, resolve: dropConnection } = createSignal();
   await page.route(/\/sync\?cursor=[1-9]/, (route) => connectionLoss.then(() => route.abort()));
   await device.signIn(account);
-  await openTab(page, 'Weight');
+  await selectTab(page, 'Weight');
   await captureScreen(page, 'weight-downloading');
-  await openTab(page, 'Diary');
-  await page.getByRole('button', { name: 'Previous day' }).click();
+  await selectTab(page, 'Diary');
+  await pressButton(page, 'Previous day');
   await captureScreen(page, 'diary-downloading');
 
   dropConnection();

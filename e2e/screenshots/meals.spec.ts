@@ -1,9 +1,8 @@
+import { getButton, getField, pressButton } from '../support/controls';
 import { expect, test } from '../support/fixtures';
 import {
   chooseAddOption,
   chooseMenuAction,
-  getButton,
-  getField,
   getFoodRow,
   getMealRow,
   logManualMeal,
@@ -14,6 +13,8 @@ import {
   typeMeal,
 } from '../support/meals';
 import { captureScreen } from '../support/screenshots';
+
+const SYNC_URL = /\/sync\?/;
 
 test('Today', async ({ device, page }) => {
   await device.signUp();
@@ -35,6 +36,41 @@ test('Today', async ({ device, page }) => {
   await captureScreen(page, 'meal-waiting');
 });
 
+test('Today before the first download', async ({ device, page }) => {
+  await page.route(SYNC_URL, () => undefined);
+  await device.signUp();
+  await captureScreen(page, 'today-loading');
+});
+
+test('a running estimate', async ({ device, page }) => {
+  await device.signUp();
+  await expect(page.getByText('No meals yet today')).toBeVisible();
+  // The app never receives the result.
+  await page.route(SYNC_URL, async (route) => {
+    const response = await route.fetch();
+    await route.fulfill({ response, json: { ...(await response.json()), meals: [] } });
+  });
+  await typeMeal(page, 'a large latte');
+  await snapMeal(page, 'orange.jpg');
+  await expect(getMealRow(page, 'Estimating')).toHaveCount(2);
+  await captureScreen(page, 'today-estimating');
+  await openMeal(page, 'latte');
+  await captureScreen(page, 'meal-estimating');
+  await page.unrouteAll({ behavior: 'ignoreErrors' });
+});
+
+test('a meal past the daily limit', async ({ device, page }) => {
+  await device.signUp();
+  await page.route('**/meals', (route) =>
+    route.fulfill({ status: 429, json: { code: 'rate_limited' } }),
+  );
+  await typeMeal(page, 'an apple after my appointment');
+  await openMeal(page, 'Not saved yet');
+  await captureScreen(page, 'meal-rate-limited');
+  await pressButton(page, 'Enter manually');
+  await captureScreen(page, 'manual-meal');
+});
+
 test('Today with the guide off, and long values', async ({ device, page }) => {
   await device.signUp({ age: 15 });
   const name = 'Grandmother’s slow-cooked beef and barley stew with dumplings and buttered greens';
@@ -47,20 +83,20 @@ test('Today with the guide off, and long values', async ({ device, page }) => {
 
 test('logging forms', async ({ device, page }) => {
   await device.signUp({ historyDayCount: 14 });
-  await getButton(page, 'Add a meal').click();
+  await pressButton(page, 'Add a meal');
   await expect(page.getByRole('button', { name: 'Log again:' }).first()).toBeVisible();
   await captureScreen(page, 'add-meal');
-  await getButton(page, 'Close').click();
-  await getButton(page, 'Type').click();
+  await pressButton(page, 'Close');
+  await pressButton(page, 'Type');
   await captureScreen(page, 'type-meal');
-  await getButton(page, 'Close').click();
-  await getButton(page, 'Snap').click();
+  await pressButton(page, 'Close');
+  await pressButton(page, 'Snap');
   await expect(getButton(page, 'Type it instead')).toBeVisible();
   await captureScreen(page, 'capture-denied');
-  await getButton(page, 'Close').click();
+  await pressButton(page, 'Close');
   await chooseAddOption(page, 'Enter manually');
   await getField(page, 'Fat').fill('lots');
-  await getButton(page, 'Save').click();
+  await pressButton(page, 'Save');
   await captureScreen(page, 'manual-meal-errors');
 });
 
@@ -71,19 +107,19 @@ test('a typed meal', async ({ device, page }) => {
   await page.getByText('Numbers are estimates').scrollIntoViewIfNeeded();
   await captureScreen(page, 'meal-review-scrolled');
   await getFoodRow(page, 'rice').click();
-  await getButton(page, 'More').click();
+  await pressButton(page, 'More');
   await captureScreen(page, 'edit-food');
-  await getButton(page, 'Edit numbers').click();
+  await pressButton(page, 'Edit numbers');
   await captureScreen(page, 'edit-food-numbers');
-  await getButton(page, 'Save').click();
-  await getButton(page, 'Add it').click();
+  await pressButton(page, 'Save');
+  await pressButton(page, 'Add it');
   await captureScreen(page, 'add-food');
-  await getButton(page, 'Add').click();
+  await pressButton(page, 'Add');
   await expect(getFoodRow(page, 'Couldn’t estimate')).toBeVisible();
   await captureScreen(page, 'meal-food-failed');
-  await getButton(page, 'More options').click();
+  await pressButton(page, 'More options');
   await captureScreen(page, 'meal-menu');
-  await getButton(page, 'Close').click();
+  await pressButton(page, 'Close');
   await chooseMenuAction(page, 'Rename');
   await captureScreen(page, 'meal-rename');
 });
@@ -92,7 +128,7 @@ test('a question and a failure', async ({ device, page }) => {
   await device.signUp();
   await typeAndOpenMeal(page, 'some pasta');
   await captureScreen(page, 'meal-question');
-  await getButton(page, 'Back').click();
+  await pressButton(page, 'Back');
   await typeAndOpenMeal(page, 'hello there');
   await captureScreen(page, 'meal-failed');
 });
@@ -100,7 +136,7 @@ test('a question and a failure', async ({ device, page }) => {
 test('a meal that the server refuses', async ({ device, createDevice, page }) => {
   const account = await device.signUp({ plan: 'free' });
   await device.setOffline(true);
-  await getButton(page, 'Type').click();
+  await pressButton(page, 'Type');
   await submitDescription(page, 'an apple');
   const otherDevice = await createDevice();
   await otherDevice.signIn(account);
@@ -115,13 +151,13 @@ test.describe('photos', () => {
 
   test('Capture', async ({ device, page }) => {
     await device.signUp({ plan: 'freeUsed' });
-    await getButton(page, 'Snap').click();
+    await pressButton(page, 'Snap');
     await expect(getButton(page, 'Take photo')).toBeEnabled();
     await captureScreen(page, 'capture');
-    await getButton(page, 'Close').click();
+    await pressButton(page, 'Close');
     await snapMeal(page, 'coffee.jpg');
     await expect(getButton(page, 'Subscribe')).toBeVisible();
-    await getButton(page, 'Close').click();
+    await pressButton(page, 'Close');
     await captureScreen(page, 'capture-kept');
   });
 
@@ -130,11 +166,11 @@ test.describe('photos', () => {
     await snapMeal(page, 'cat.jpg');
     await openMeal(page, 'Couldn’t estimate');
     await captureScreen(page, 'meal-photo-failed');
-    await getButton(page, 'Back').click();
+    await pressButton(page, 'Back');
     await snapMeal(page, 'broccoli.jpg', 'some pasta with broccoli');
     await openMeal(page, 'Needs review');
     await captureScreen(page, 'meal-photo-unsure');
-    await getButton(page, 'Back').click();
+    await pressButton(page, 'Back');
     await captureScreen(page, 'today-photos');
   });
 });

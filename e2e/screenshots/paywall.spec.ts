@@ -1,5 +1,4 @@
-import { createAccount } from '../support/accounts';
-import { getLatestCode, pressButton } from '../support/accountScreens';
+import { createAccount, getLatestCode } from '../support/accounts';
 import { API_URL } from '../support/addresses';
 import {
   DRAFT_TEXT,
@@ -7,8 +6,9 @@ import {
   runPanelAction,
   setStoreResponse,
 } from '../support/billing';
+import { getButton, getField, pressButton } from '../support/controls';
 import { expect, test } from '../support/fixtures';
-import { getButton, getField, typeMeal } from '../support/meals';
+import { typeMeal } from '../support/meals';
 import { captureScreen } from '../support/screenshots';
 
 test('Paywall without plans', async ({ device, page }) => {

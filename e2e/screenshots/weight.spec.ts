@@ -1,13 +1,12 @@
 import { createAccount } from '../support/accounts';
+import { getField, pressButton, selectTab } from '../support/controls';
+import { getDateDaysAgo } from '../support/dates';
 import { expect, test } from '../support/fixtures';
 import { captureScreen } from '../support/screenshots';
 import {
   addWeight,
   createWeight,
-  getDateDaysAgo,
-  getWeightField,
   getWeightRow,
-  openTab,
   refuseNewWeights,
   saveWeightForm,
 } from '../support/weights';
@@ -18,19 +17,19 @@ const LONG_NOTE =
 
 test('the first entries', async ({ page, device }) => {
   const account = await device.signUp();
-  await openTab(page, 'Weight');
+  await selectTab(page, 'Weight');
   await expect(page.getByText('No entries yet')).toBeVisible();
   await captureScreen(page, 'weight-empty');
 
-  await page.getByRole('button', { name: 'Add your weight' }).click();
-  await getWeightField(page).fill('608');
-  await page.getByRole('button', { name: 'Save' }).click();
+  await pressButton(page, 'Add your weight');
+  await getField(page, 'Weight').fill('608');
+  await pressButton(page, 'Save');
   await captureScreen(page, 'weight-form-error');
 
-  await getWeightField(page).fill('61.8');
+  await getField(page, 'Weight').fill('61.8');
   await saveWeightForm(page);
   await captureScreen(page, 'weight-guide-offer');
-  await page.getByRole('button', { name: 'Not now' }).click();
+  await pressButton(page, 'Not now');
   await captureScreen(page, 'weight-one-entry');
 
   await createWeight(account, { date: getDateDaysAgo(12), weightKg: 62.6, note: LONG_NOTE });
@@ -48,7 +47,7 @@ test('2,000 entries', async ({ page, device }) => {
     await createWeight(account, { date: getDateDaysAgo(daysAgo), weightKg });
   }
   await device.signIn(account);
-  await openTab(page, 'Weight');
+  await selectTab(page, 'Weight');
   await expect(page.getByRole('img', { name: 'Weight chart' })).toBeVisible({ timeout: 90_000 });
   for (const range of ['Month', 'Year', 'All']) {
     await page.getByRole('radio', { name: range, exact: true }).click();
@@ -61,17 +60,17 @@ test('entries that have not reached the server', async ({ page, device }) => {
   const account = await createAccount();
   await createWeight(account, { date: getDateDaysAgo(70), weightKg: 63 });
   await device.signIn(account);
-  await openTab(page, 'Weight');
+  await selectTab(page, 'Weight');
   await page.getByRole('radio', { name: 'Month', exact: true }).click();
   await captureScreen(page, 'weight-empty-range');
 
   await device.setOffline(true);
   await page.getByRole('radio', { name: '3 months' }).click();
   await addWeight(page, '134.5', 'lb');
-  await page.getByRole('button', { name: 'Use 134.5 lb' }).click();
+  await pressButton(page, 'Use 134.5 lb');
   await captureScreen(page, 'weight-offline');
 
-  await page.getByRole('button', { name: 'Not now' }).click();
+  await pressButton(page, 'Not now');
   await refuseNewWeights(page);
   await device.setOffline(false);
   await page.getByRole('button', { name: 'Discard change' }).scrollIntoViewIfNeeded();

@@ -1,6 +1,6 @@
 import { expect, type Page } from '@playwright/test';
-import { pressButton } from './accountScreens';
-import { getButton, typeMeal } from './meals';
+import { getButton, pressButton } from './controls';
+import { typeMeal } from './meals';
 
 export const DRAFT_TEXT = 'a banana';
 

@@ -1,21 +1,12 @@
 import path from 'node:path';
 import { expect, type Locator, type Page } from '@playwright/test';
-import type { Meal } from '../../src/api/types';
-import { type Account, callApi } from './accounts';
+import { fillFields, getField, getHeading, pressButton } from './controls';
 
 const PHOTO_DIRECTORY = path.join(__dirname, '../../backend/dev/photos');
 
 /** Unlike `getByTestId` alone, excludes the screens below the top of the stack. */
 function getOnScreen(page: Page, testId: string): Locator {
   return page.locator(`[data-testid="${testId}"]:not([aria-hidden="true"] *)`);
-}
-
-export function getButton(page: Page, name: string): Locator {
-  return page.getByRole('button', { name, exact: true });
-}
-
-export function getField(page: Page, name: string): Locator {
-  return page.getByRole('textbox', { name, exact: true });
 }
 
 export function getMealRow(page: Page, text: string | RegExp = ''): Locator {
@@ -42,19 +33,19 @@ export async function readKcal(locator: Locator): Promise<number> {
 }
 
 export async function expectToday(page: Page): Promise<void> {
-  await expect(page.getByRole('heading', { name: 'Today', exact: true })).toBeVisible();
+  await expect(getHeading(page, 'Today')).toBeVisible();
 }
 
 /** From Today. */
 export async function typeMeal(page: Page, text: string): Promise<void> {
-  await getButton(page, 'Type').click();
+  await pressButton(page, 'Type');
   await submitDescription(page, text);
 }
 
 /** From Type meal. */
 export async function submitDescription(page: Page, text: string): Promise<void> {
   await getField(page, 'What did you eat?').fill(text);
-  await getButton(page, 'Estimate').click();
+  await pressButton(page, 'Estimate');
 }
 
 /** From Today, which lists the newest meal first. Waits for the estimate. */
@@ -71,7 +62,7 @@ export async function openMeal(page: Page, text: string | RegExp): Promise<void>
 }
 
 export async function chooseAddOption(page: Page, title: string): Promise<void> {
-  await getButton(page, 'Add a meal').click();
+  await pressButton(page, 'Add a meal');
   await page.getByRole('button', { name: new RegExp(`^${title} \\w`) }).click();
 }
 
@@ -83,33 +74,24 @@ export async function logManualMeal(
 ): Promise<void> {
   await chooseAddOption(page, 'Enter manually');
   await fillFields(page, { Name: name, ...numbers });
-  await getButton(page, 'Save').click();
-}
-
-export async function fillFields(page: Page, texts: Record<string, string>): Promise<void> {
-  for (const [label, text] of Object.entries(texts)) await getField(page, label).fill(text);
+  await pressButton(page, 'Save');
 }
 
 export async function chooseMenuAction(page: Page, label: string): Promise<void> {
-  await getButton(page, 'More options').click();
+  await pressButton(page, 'More options');
   await page.getByRole('dialog').getByRole('button', { name: label }).click();
 }
 
 /** From Capture. `fileName` is in backend/dev/photos. */
 async function choosePhoto(page: Page, fileName: string): Promise<void> {
   const fileChooser = page.waitForEvent('filechooser');
-  await getButton(page, 'Choose a photo').click();
+  await pressButton(page, 'Choose a photo');
   await (await fileChooser).setFiles(path.join(PHOTO_DIRECTORY, fileName));
 }
 
 /** From Today. */
 export async function snapMeal(page: Page, fileName: string, note?: string): Promise<void> {
-  await getButton(page, 'Snap').click();
+  await pressButton(page, 'Snap');
   if (note) await getField(page, 'Note, like “fried in butter”').fill(note);
   await choosePhoto(page, fileName);
-}
-
-/** The meals that the server has for today, in the tests' UTC time zone. */
-export function fetchTodayMeals(account: Account): Promise<Meal[]> {
-  return callApi(account, 'GET', `/meals?date=${new Date().toISOString().slice(0, 10)}`);
 }

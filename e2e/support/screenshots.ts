@@ -28,7 +28,7 @@ export async function captureScreen(page: Page, name: string): Promise<void> {
   await expectNamedControls(page);
 }
 
-export async function expectNamedControls(page: Page): Promise<void> {
+async function expectNamedControls(page: Page): Promise<void> {
   const accessibilityTree = await page.locator('body').ariaSnapshot();
   expect(accessibilityTree.match(UNNAMED_CONTROL), accessibilityTree).toBeNull();
 }
