@@ -12,8 +12,9 @@ const metroUrl = process.env.E2E_METRO_URL;
 
 const exportedPreview = {
   command:
-    'npx expo export dev --platform web --output-dir dist && ' +
-    `backend/.venv/bin/python -m http.server ${EXPORT_PORT} --bind 127.0.0.1 --directory dev/dist`,
+    'npx expo export --platform web && ' +
+    `../backend/.venv/bin/python -m http.server ${EXPORT_PORT} --bind 127.0.0.1 --directory dist`,
+  cwd: 'dev',
   env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
   url: `http://127.0.0.1:${EXPORT_PORT}`,
   stderr: 'ignore' as const,
