@@ -181,6 +181,16 @@ test.describe('on Wednesday, 2027-03-31 in Europe/Berlin', () => {
     await expect(getHeading(page, 'Friday, Mar 26')).toBeVisible();
   });
 
+  test('the calendar keeps its selection when its screen renders again', async ({ page }) => {
+    await pressButton(page, 'Choose a date');
+    await page.getByTestId('react-native-paper-dates-day-2027-2-9').click();
+    await page.setViewportSize({ width: 320, height: 640 });
+    await expect(page.getByRole('dialog')).toHaveJSProperty('offsetWidth', 320);
+    await pressButton(page, 'Done');
+
+    await expect(getHeading(page, 'Tuesday, Mar 9')).toBeVisible();
+  });
+
   test('the calendar opens a day, and "Go to today" returns', async ({ page }) => {
     await pressButton(page, 'Choose a date');
     await page.getByTestId('react-native-paper-dates-day-2027-2-9').click();

@@ -1,6 +1,6 @@
 import { type Day, format } from 'date-fns';
 import { getCalendars, getLocales } from 'expo-localization';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { DatePickerModal, en, registerTranslation } from 'react-native-paper-dates';
@@ -52,6 +52,8 @@ export function DatePicker({
   maxDate,
 }: DatePickerProps) {
   const { t } = useTranslation();
+  // The modal discards the user's selection whenever `date` is a new object.
+  const initialDate = useMemo(() => parseOptionalDate(value), [value]);
   if (!isVisible) return null;
   return (
     <DatePickerModal
@@ -61,7 +63,7 @@ export function DatePicker({
       label={label}
       saveLabel={t('common.actions.done')}
       startWeekOnMonday={getFirstWeekday() === MONDAY}
-      date={parseOptionalDate(value)}
+      date={initialDate}
       validRange={{ startDate: parseOptionalDate(minDate), endDate: parseOptionalDate(maxDate) }}
       startYear={parseOptionalDate(minDate)?.getFullYear()}
       endYear={parseOptionalDate(maxDate)?.getFullYear()}
