@@ -7,7 +7,7 @@ import argparse
 import json
 import random
 from collections.abc import Sequence
-from dataclasses import asdict, dataclass, fields, replace
+from dataclasses import asdict, dataclass, replace
 from functools import cache
 from pathlib import Path
 
@@ -37,6 +37,12 @@ from tools.evaluate_photos import MIN_RATIO_KCAL, Example, Result, load_examples
 FOLD_COUNT = 5
 BIAS_PENALTY = 2.0
 """Inverse variance of the Gaussian prior on each family's and each food's bias."""
+MAX_FAMILY_BIAS = 2.0
+MAX_FOOD_BIAS = 0.5
+"""Accepted words seldom tell the foods of a family apart, so the network decides among them."""
+AREA_EXPONENT = 0.25
+"""Fixed, because a few hundred photos taken from unknown distances do not determine it."""
+FITTED_PORTION_FIELDS = ("main", "side", "serving_kcal", "meal_kcal")
 RANGE_COVERAGE = 0.8
 
 
@@ -85,6 +91,8 @@ def fit_priors(samples: Sequence[Sample], classes: FoodClasses) -> Calibration:
         family_biases += 0.01 * (
             np.bincount(families, food_gradients) - BIAS_PENALTY * family_biases
         )
+        food_biases = food_biases.clip(-MAX_FOOD_BIAS, MAX_FOOD_BIAS)
+        family_biases = family_biases.clip(-MAX_FAMILY_BIAS, MAX_FAMILY_BIAS)
     biases = (food_biases + family_biases[families]).round(2).tolist()
     return Calibration(
         main_food_weight=round(float(feature_weights[0]), 3),
@@ -143,9 +151,9 @@ def fit_portions(
     def compute_error(coefficients: PortionCoefficients) -> float:
         return float(weights @ np.abs(compute_kcals(meals, coefficients) - true_kcals))
 
-    best = PortionCoefficients()
-    for step in (0.2, 0.2, 0.1, 0.1, 0.05):
-        for name in (field.name for field in fields(best)):
+    best = PortionCoefficients(area=AREA_EXPONENT)
+    for step in (0.3, 0.2, 0.2, 0.1, 0.1):
+        for name in FITTED_PORTION_FIELDS:
             values = (round(getattr(best, name) + step * count, 2) for count in (0, -1, 1, -2, 2))
             best = min((replace(best, **{name: value}) for value in values), key=compute_error)
 

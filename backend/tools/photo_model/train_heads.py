@@ -131,7 +131,7 @@ def train_heads(network: FrozenNetwork, features: Features, dataset: Dataset, st
     sampling_weights = dataset.sampling_weights.index_fill(0, validation_rows, 0)
 
     def predict(pooled: Tensor) -> tuple[Outputs, Tensor]:
-        mask_rows = torch.randint(len(masks), (MASK_BATCH_SIZE,))
+        mask_rows = torch.randperm(len(masks))[:MASK_BATCH_SIZE]
         maps = (features.fine[mask_rows].float(), features.coarse[mask_rows].float())
         return network.apply_heads(Features(pooled, *maps)), masks[mask_rows]
 

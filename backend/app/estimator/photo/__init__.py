@@ -17,7 +17,7 @@ from app.estimator.photo.recognition import Recognizer
 from app.estimator.text import estimate_answered_text
 from app.estimator.types import Estimate, NoFoodFoundError
 
-MIN_FOOD_PROBABILITY = 0.5
+MIN_FOOD_PROBABILITY = 0.8
 MIN_PIXEL_DEVIATION = 4
 """Standard deviation, on a scale of 255, below which a photo is blank (a covered lens, a wall)."""
 

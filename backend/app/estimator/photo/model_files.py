@@ -43,7 +43,7 @@ class PortionCoefficients:
     side: float = 0
     area: float = 0
     serving_kcal: float = 0
-    uncertainty: float = 0
+    meal_kcal: float = 0
 
 
 @dataclass(frozen=True)

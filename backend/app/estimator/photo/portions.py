@@ -29,17 +29,19 @@ def estimate_servings(
     every serving moves toward the kcal of a typical meal.
     """
     typical_kcals = [item.food.get_kcal(item.food.default_grams) + KCAL_OFFSET for item in foods]
-    uncertainty_shift = (1 - foods[0].confidence) * math.log(TYPICAL_MEAL_KCAL / sum(typical_kcals))
+    uncertainty = 1 - foods[0].confidence
+    meal_shift = coefficients.meal_kcal * math.log(TYPICAL_MEAL_KCAL / sum(typical_kcals))
     servings = []
     for index, (item, typical_kcal) in enumerate(zip(foods, typical_kcals, strict=True)):
         serving = build_serving(item.food, item.food.default, Basis.TYPICAL)
         if not _has_fixed_portion(item, is_alone=len(foods) == 1):
-            factor = math.exp(
+            shift = (
                 (coefficients.side if index else coefficients.main)
-                + coefficients.area * math.log(max(item.area, MIN_AREA) / REFERENCE_AREA)
                 + coefficients.serving_kcal * math.log(typical_kcal / REFERENCE_SERVING_KCAL)
-                + coefficients.uncertainty * uncertainty_shift
+                + meal_shift
             )
+            area_factor = (max(item.area, MIN_AREA) / REFERENCE_AREA) ** coefficients.area
+            factor = area_factor * math.exp(uncertainty * shift)
             serving = serving.scale(min(MAX_FACTOR, max(MIN_FACTOR, factor))).round_amount()
         servings.append(serving)
     return servings

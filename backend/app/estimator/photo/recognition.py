@@ -16,6 +16,10 @@ UNUSUAL_SLOT_BIAS = -0.5
 HISTORY_WEIGHT = 0.4
 MAX_HISTORY_BIAS = 1.2
 MIN_SIDE_PROBABILITY = 0.3
+MIN_LIGHT_MEAL_SIDE_PROBABILITY = 0.05
+"""Applies while an unsure meal is below LIGHT_MEAL_KCAL: it probably has an unrecognized food."""
+LIGHT_MEAL_KCAL = 170
+MAX_LIGHT_MEAL_CONFIDENCE = 0.6
 MAX_SIDE_COUNT = 3
 ALTERNATIVE_COUNT = 4
 REPEATED_FAMILY_FACTOR = 0.2
@@ -57,7 +61,8 @@ class Recognizer:
         family_probabilities = np.bincount(self._family_indices, probabilities)
         main_family = int(family_probabilities.argmax())
         main_index = self._choose_family_member(main_family, probabilities)
-        side_indices = self._choose_sides(main_index, presence, probabilities)
+        confidence = self._calibrate_confidence(float(family_probabilities[main_family]))
+        side_indices = self._choose_sides(main_index, confidence, presence, probabilities)
         sides = [
             RecognizedFood(
                 self.foods[index],
@@ -68,7 +73,7 @@ class Recognizer:
         ]
         main = RecognizedFood(
             self.foods[main_index],
-            confidence=self._calibrate_confidence(float(family_probabilities[main_family])),
+            confidence=confidence,
             area=prediction.food_area - sum(side.area for side in sides),
             alternatives=self._choose_alternatives([main_index, *side_indices], probabilities),
         )
@@ -86,11 +91,18 @@ class Recognizer:
         return int((probabilities * (self._family_indices == family_index)).argmax())
 
     def _choose_sides(
-        self, main_index: int, presence: FloatArray, probabilities: FloatArray
+        self, main_index: int, confidence: float, presence: FloatArray, probabilities: FloatArray
     ) -> list[int]:
         """Return one food of each family that is present, unless a chosen dish contains it."""
         indices = [main_index]
-        for family_index in np.argsort(-presence)[: np.sum(presence >= MIN_SIDE_PROBABILITY)]:
+        is_drink = self.foods[main_index].group.role is Role.DRINK
+        may_be_incomplete = confidence < MAX_LIGHT_MEAL_CONFIDENCE and not is_drink
+        for family_index in np.argsort(-presence):
+            kcal = sum(self.foods[i].get_kcal(self.foods[i].default_grams) for i in indices)
+            is_light = may_be_incomplete and kcal < LIGHT_MEAL_KCAL
+            threshold = MIN_LIGHT_MEAL_SIDE_PROBABILITY if is_light else MIN_SIDE_PROBABILITY
+            if presence[family_index] < threshold:
+                break
             index = self._choose_family_member(family_index, probabilities)
             if not any(self._is_overlapping(index, chosen_index) for chosen_index in indices):
                 indices.append(index)

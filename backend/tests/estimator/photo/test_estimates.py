@@ -92,7 +92,7 @@ def test_note_without_an_amount_keeps_the_portion(note):
 
 
 def test_addition_keeps_the_portion_from_the_photo():
-    estimate = build_estimate("White rice", note="with butter", main=0.7)
+    estimate = build_estimate("White rice", note="with butter", confidence=0.5, main=1.4)
 
     assert estimate.foods[0].grams == 2 * estimate_food("White rice").grams
 

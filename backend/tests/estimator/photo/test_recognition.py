@@ -85,6 +85,14 @@ def test_present_families_become_sides():
     assert get_names(foods) == ["Fried egg", "Toast"]
 
 
+def test_unsure_light_meal_gains_a_less_probable_side():
+    probabilities = {"Toast": 0.4, "Pancakes": 0.3, "Apple": 0.3}
+
+    foods = recognize_foods(probabilities, presence={"fries": 0.15, "apple": 0.1})
+
+    assert get_names(foods) == ["Toast", "French fries"]
+
+
 def test_ingredient_of_the_main_dish_is_not_a_side():
     foods = recognize_foods({"Cheeseburger": 1}, presence={"cheese": 0.9, "fries": 0.8})
 
