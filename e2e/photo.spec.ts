@@ -35,7 +35,7 @@ test.describe('with the camera allowed', () => {
   test('the note is sent with the photo', async ({ device, page }) => {
     const account = await device.signUp();
 
-    await snapMeal(page, 'broccoli.jpg', 'with butter');
+    await snapMeal(page, 'strawberry.jpg', 'with butter');
 
     await expect.poll(() => fetchTodayMeals(account)).toMatchObject([{ note: 'with butter' }]);
   });

@@ -107,6 +107,8 @@ export function WeightScreen({ navigation, route }: TabScreenProps<'Weight'>) {
       }
     >
       <FlatList
+        // A list that mounted empty renders no further rows until scrolling pauses.
+        key={isLoading ? 'loading' : 'loaded'}
         ref={listRef}
         data={isLoading ? [] : entries}
         renderItem={({ item, index }) => (
