@@ -50,7 +50,8 @@ _MEALS_BY_REVISION = select(_MEAL_JSON).where(
 
 
 async def list_meals(db: AsyncSession, user_id: UUID, local_date: date) -> list[MealResponse]:
-    rows = await db.scalars(_MEALS_OF_DAY, {"user_id": user_id, "local_date": local_date})
+    connection = await db.connection()
+    rows = await connection.scalars(_MEALS_OF_DAY, {"user_id": user_id, "local_date": local_date})
     return [MealResponse.model_validate_json(row) for row in rows]
 
 

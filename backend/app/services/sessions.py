@@ -52,7 +52,8 @@ async def create_session(db: AsyncSession, runtime: Runtime, user: User) -> Sess
 async def authenticate_token(db: AsyncSession, runtime: Runtime, token: str) -> Identity:
     """Deletion and suspension delete the user's sessions, so the session row alone decides."""
     session_id = decode_session_token(token, runtime.settings.secret_key)
-    session = (await db.execute(_SESSION_BY_ID, {"session_id": session_id})).first()
+    connection = await db.connection()
+    session = (await connection.execute(_SESSION_BY_ID, {"session_id": session_id})).first()
     now = get_current_time()
     if session is None or session.expires_at <= now:
         raise UnauthorizedError
