@@ -36,6 +36,8 @@ class Runtime:
     settings: Settings
     integrations: Integrations
     create_session: async_sessionmaker[AsyncSession]
+    create_read_session: async_sessionmaker[AsyncSession]
+    """Skips BEGIN and ROLLBACK. At READ COMMITTED a transaction adds nothing to plain reads."""
     redis: ArqRedis
     jobs: JobQueue
     events: EventBus
@@ -57,6 +59,9 @@ async def open_runtime(settings: Settings, integrations: Integrations) -> AsyncI
             settings=settings,
             integrations=integrations,
             create_session=async_sessionmaker(engine, expire_on_commit=False),
+            create_read_session=async_sessionmaker(
+                engine.execution_options(isolation_level="AUTOCOMMIT"), expire_on_commit=False
+            ),
             redis=redis,
             jobs=JobQueue(redis, settings.redis_key_prefix),
             events=EventBus(redis, settings.redis_key_prefix),

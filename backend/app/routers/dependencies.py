@@ -30,7 +30,9 @@ AppRuntime = Annotated[Runtime, Depends(get_runtime)]
 
 async def open_database_session(request: Request) -> AsyncIterator[AsyncSession]:
     """Services commit their own changes; anything uncommitted is rolled back."""
-    async with (await get_runtime(request)).create_session() as db:
+    runtime = await get_runtime(request)
+    is_read = request.method == "GET"
+    async with runtime.create_read_session() if is_read else runtime.create_session() as db:
         yield db
 
 
