@@ -8,8 +8,8 @@ import { MealRow } from './MealRow';
 jest.setTimeout(60_000);
 jest.useFakeTimers({ advanceTimers: true });
 
-function renderRow(overrides: Partial<Meal>) {
-  const meal = { ...buildMeal(overrides), hasUnsentChanges: false, rejectionCode: null };
+function renderRow(overrides: Partial<Meal>, hasUnsentChanges = false) {
+  const meal = { ...buildMeal(overrides), hasUnsentChanges, rejectionCode: null };
   renderScreen(() => <MealRow meal={meal} />);
 }
 
@@ -24,4 +24,13 @@ test('an accepted meal with confidence 0.4 carries no badge', async () => {
 
   expect(await screen.findByText('Egg')).toBeOnTheScreen();
   expect(screen.queryByText('Needs review')).toBeNull();
+});
+
+test.each([
+  ['before', true, 'Sending your photo'],
+  ['after', false, 'You can leave the app'],
+])('a photo row %s its upload says whether the app can be left', async (_, isUnsent, expected) => {
+  renderRow({ source: 'photo', status: 'estimating', name: null, text: null }, isUnsent);
+
+  expect(await screen.findByText(expected)).toBeOnTheScreen();
 });

@@ -68,7 +68,11 @@ function getLabels(meal: LocalMeal, state: MealState): { title: string; subtitle
   switch (state) {
     case 'estimating':
       return meal.name === null && meal.text === null
-        ? { title: i18n.t('meals.states.estimating'), subtitle: i18n.t('meals.states.canLeave') }
+        ? {
+            title: i18n.t('meals.states.estimating'),
+            // An upload pauses while the app is suspended.
+            subtitle: i18n.t(`meals.states.${meal.hasUnsentChanges ? 'uploading' : 'canLeave'}`),
+          }
         : { title, subtitle: i18n.t('meals.states.estimating') };
     case 'rejected':
       return meal.rejectionCode === 'subscription_required'

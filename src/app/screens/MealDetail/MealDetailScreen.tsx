@@ -60,7 +60,9 @@ function MealDetail({ meal }: { meal: LocalMeal }) {
         footer={state === 'ready' && hasOpenReview && <AcceptButton mealId={meal.id} />}
       >
         {!isReady && <InputCard meal={meal} />}
-        {(state === 'estimating' || state === 'waiting') && <PendingView state={state} />}
+        {(state === 'estimating' || state === 'waiting') && (
+          <PendingView hasUnsentChanges={meal.hasUnsentChanges} state={state} />
+        )}
         {(state === 'failed' || state === 'rejected') && <ProblemView meal={meal} />}
         {state === 'needsQuestion' && <QuestionView meal={meal} />}
         {isReady && <ReadyView meal={meal} />}

@@ -6,9 +6,15 @@ import { StatusCard } from './StatusCard';
 
 const FOOD_LIST_HEIGHT = 120;
 
-export function PendingView({ state }: { state: 'estimating' | 'waiting' }) {
+interface PendingViewProps {
+  state: 'estimating' | 'waiting';
+  hasUnsentChanges: boolean;
+}
+
+export function PendingView({ state, hasUnsentChanges }: PendingViewProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const phase = state === 'estimating' && hasUnsentChanges ? 'sending' : state;
   return (
     <>
       <StatusCard
@@ -20,7 +26,7 @@ export function PendingView({ state }: { state: 'estimating' | 'waiting' }) {
           )
         }
         title={t(`meals.states.${state}`)}
-        message={t(`meals.detail.${state}Message`)}
+        message={t(`meals.detail.${phase}Message`)}
       />
       {state === 'estimating' && <Skeleton height={FOOD_LIST_HEIGHT} />}
     </>
