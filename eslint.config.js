@@ -4,7 +4,7 @@ const i18next = require('eslint-plugin-i18next');
 const reactNative = require('eslint-plugin-react-native');
 
 module.exports = defineConfig([
-  globalIgnores(['backend/', 'dist/', '**/.expo/', 'playwright-report/', 'test-results/']),
+  globalIgnores(['backend/', '**/dist/', '**/.expo/', 'playwright-report/', 'test-results/']),
   expoConfig,
   {
     rules: {
