@@ -75,6 +75,20 @@ const darkColors: Colors = {
   fiber: '#5FE8C2',
 };
 
+/** Like a photo, an illustration has the same colors in both themes. */
+export const illustrationColors = {
+  white: '#FFFFFF',
+  eggEdge: '#EBCF9C',
+  yolk: '#FFB020',
+  yolkHighlight: '#FFE3A1',
+  table: '#F6C98B',
+  plate: '#DCEEF5',
+  toast: '#F0C177',
+  crust: '#B9742E',
+  butter: '#FFF0A8',
+  herb: '#2FA35B',
+} as const;
+
 export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, screen: 20, xl: 24, xxl: 32 } as const;
 export const radii = { thumbnail: 14, card: 20, hero: 24, pill: 999 } as const;
 export const sizes = { touchTarget: 44, button: 52, tabBar: 62 } as const;
