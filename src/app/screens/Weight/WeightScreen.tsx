@@ -50,6 +50,7 @@ export function WeightScreen({ navigation, route }: TabScreenProps<'Weight'>) {
 
   // The download runs oldest first, so a partial one would show an old weight as the newest.
   const isLoading = isPending || (!isHistoryComplete && !isOffline);
+  const rows = isLoading ? [] : entries;
   const openNewEntry = () =>
     navigation.navigate('WeightEntry', {
       latestWeightKg: isHistoryComplete ? newestEntry?.weightKg : undefined,
@@ -108,9 +109,9 @@ export function WeightScreen({ navigation, route }: TabScreenProps<'Weight'>) {
     >
       <FlatList
         // A list that mounted empty renders no further rows until scrolling pauses.
-        key={isLoading ? 'loading' : 'loaded'}
+        key={rows.length === 0 ? 'empty' : 'filled'}
         ref={listRef}
-        data={isLoading ? [] : entries}
+        data={rows}
         renderItem={({ item, index }) => (
           <WeightRow
             entry={item}
@@ -123,6 +124,7 @@ export function WeightScreen({ navigation, route }: TabScreenProps<'Weight'>) {
         initialNumToRender={INITIAL_ROW_COUNT}
         windowSize={5}
         onEndReached={() => setLimit(Math.max(limit, 2 * entries.length))}
+        onEndReachedThreshold={1}
         contentContainerStyle={[screenContentStyle, styles.list]}
         refreshControl={<RefreshControl {...refreshProps} />}
       />
