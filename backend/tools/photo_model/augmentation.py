@@ -1,69 +1,75 @@
-"""Batched augmentation that runs on the training device."""
+"""Decodes a photo into a randomly altered crop. OpenCV releases the GIL, so threads scale."""
 
 import math
 
-import torch
-from torch import Tensor
-from torch.nn import functional
+import cv2
+import numpy as np
+from numpy.random import Generator
+from numpy.typing import NDArray
 
-CROP_SIZE = 224
-CELL_TARGET_SIZE = CROP_SIZE // 16
+from tools.photo_model.dataset import IGNORED_CELL
 
+CELL_SIZE = 16
+BACKGROUND_CELL = 0
+CUTOUT_PROBABILITY = 0.15
+"""That a photo with a mask loses its background. Otherwise white would mean "no food"."""
 
-def normalize_images(images: Tensor) -> Tensor:
-    return images.float() / 127.5 - 1
-
-
-def sample_uniform(images: Tensor, low: float, high: float, channels: int = 1) -> Tensor:
-    """Return one value per image and channel, shaped to broadcast over `images`."""
-    return torch.empty(len(images), channels, 1, 1, device=images.device).uniform_(low, high)
+Pixels = NDArray[np.uint8]
 
 
-def sample_transforms(images: Tensor) -> Tensor:
-    """Return N×2×3 affine matrices: zoom, stretch, shift, flip and rotation."""
-
-    def sample(low: float, high: float) -> Tensor:
-        return sample_uniform(images, low, high).flatten()
-
-    scale, stretch = sample(0.55, 1.1), sample(-0.18, 0.18).exp()
-    width, height = scale * stretch * sample(-1, 1).sign(), scale / stretch
-    quarter_turns = (sample(0, 1) < 0.25) * sample(0, 4).floor()
-    angle = sample(-0.3, 0.3) + quarter_turns * math.pi / 2
-    max_shift = (1 - scale).abs() + 0.05
-    cosine, sine = angle.cos(), angle.sin()
-    first_row = [width * cosine, -height * sine, max_shift * sample(-1, 1)]
-    second_row = [width * sine, height * cosine, max_shift * sample(-1, 1)]
-    return torch.stack(first_row + second_row, dim=1).view(-1, 2, 3)
+def decode_image(content: bytes, size: int) -> Pixels:
+    image = cv2.imdecode(np.frombuffer(content, np.uint8), cv2.IMREAD_COLOR_RGB)
+    return np.asarray(cv2.resize(image, (size, size), interpolation=cv2.INTER_AREA), np.uint8)
 
 
-def jitter_colors(images: Tensor) -> Tensor:
-    """Vary the exposure, white balance, saturation and contrast of `images` in [0, 1]."""
-    images = images.clamp_min(1e-4) ** sample_uniform(images, -0.35, 0.35).exp()
-    images = images * sample_uniform(images, 0.7, 1.2) * sample_uniform(images, 0.9, 1.1, 3)
-    gray = images.mean(dim=1, keepdim=True)
-    images = gray + (images - gray) * sample_uniform(images, 0.6, 1.3)
-    mean = gray.mean(dim=(2, 3), keepdim=True)
-    return (mean + (images - mean) * sample_uniform(images, 0.7, 1.25)).clamp(0, 1)
+def sample_transform(generator: Generator) -> NDArray[np.float64]:
+    """Return a 2×3 matrix from crop to photo coordinates, both in [-1, 1]."""
+    scale, stretch = generator.uniform(0.62, 1.08), math.exp(generator.uniform(-0.15, 0.15))
+    width, height = scale * stretch * generator.choice([-1, 1]), scale / stretch
+    quarter_turns = generator.integers(4) if generator.random() < 0.25 else 0
+    angle = generator.uniform(-0.2, 0.2) + quarter_turns * math.pi / 2
+    shift_x, shift_y = generator.uniform(-1, 1, 2) * (abs(1 - scale) * 0.8 + 0.03)
+    cosine, sine = math.cos(angle), math.sin(angle)
+    return np.array(
+        [[width * cosine, -height * sine, shift_x], [width * sine, height * cosine, shift_y]]
+    )
 
 
-def augment_batch(images: Tensor, cells: Tensor) -> tuple[Tensor, Tensor]:
-    """Return normalized crops of the uint8 `images`, and the same crops of `cells`."""
-    transforms = sample_transforms(images)
-
-    def warp(source: Tensor, size: int, mode: str) -> Tensor:
-        # Equal to affine_grid, whose batched matrix product is slow for many pixels.
-        axis = (torch.arange(size, device=source.device) + 0.5) * 2 / size - 1
-        columns = transforms[:, None, None].unbind(dim=-1)
-        grid = columns[0] * axis[:, None] + columns[1] * axis[:, None, None] + columns[2]
-        return functional.grid_sample(source.float(), grid, mode, "reflection", False)
-
-    crops = jitter_colors(warp(images, CROP_SIZE, "bilinear") / 255) * 2 - 1
-    return crops, warp(cells[:, None], CELL_TARGET_SIZE, "nearest")[:, 0].long()
+def warp_pixels(
+    source: Pixels, transform: NDArray[np.float64], size: int, interpolation: int
+) -> Pixels:
+    linear = transform[:, :2] * len(source) / size
+    center = (transform[:, 2] + 1) * len(source) / 2 - 0.5
+    matrix = np.column_stack([linear, center - linear.sum(axis=1) * (size - 1) / 2])
+    flags = interpolation | cv2.WARP_INVERSE_MAP
+    crop = cv2.warpAffine(source, matrix, (size, size), flags=flags, borderMode=cv2.BORDER_REFLECT)
+    return np.asarray(crop, np.uint8)
 
 
-def paste_strips(batch: Tensor, cell_count: int) -> Tensor:
-    """Replace the left `cell_count` cell columns of each crop with the previous crop's center."""
-    size = batch.shape[-1]
-    width = cell_count * size // CELL_TARGET_SIZE
-    start = (CELL_TARGET_SIZE - cell_count) // 2 * size // CELL_TARGET_SIZE
-    return torch.cat([batch.roll(1, 0)[..., start : start + width], batch[..., width:]], dim=-1)
+def jitter_colors(image: Pixels, generator: Generator) -> Pixels:
+    """Vary the saturation, gamma, exposure, white balance and contrast."""
+    saturation = generator.uniform(0.7, 1.25)
+    image = cv2.transform(image, saturation * np.eye(3) + (1 - saturation) / 3)
+    levels = np.linspace(0, 1, 256)[:, None] ** math.exp(generator.uniform(-0.25, 0.25))
+    levels = levels * generator.uniform(0.75, 1.15) * generator.uniform(0.93, 1.07, 3)
+    levels = 0.5 + (levels - 0.5) * generator.uniform(0.8, 1.15)
+    return np.asarray(cv2.LUT(image, (255 * levels.clip(0, 1)).astype(np.uint8)[None]), np.uint8)
+
+
+def whiten_background(image: Pixels, cells: Pixels) -> Pixels:
+    is_background = (cells == BACKGROUND_CELL).astype(np.uint8) * 255
+    whiteness = np.asarray(cv2.resize(is_background, image.shape[:2]), np.uint8)
+    return np.maximum(image, whiteness[..., None])
+
+
+def augment_photo(content: bytes, cells: Pixels, size: int, seed: int) -> tuple[Pixels, Pixels]:
+    """Return a `size`-pixel crop of the JPEG `content`, and the same crop of its `cells`."""
+    generator = np.random.default_rng(seed)
+    image = jitter_colors(decode_image(content, round(size * 8 / 7)), generator)
+    if cells[0, 0] != IGNORED_CELL and generator.random() < CUTOUT_PROBABILITY:
+        image = whiten_background(image, cells)
+    transform = sample_transform(generator)
+    return (
+        warp_pixels(image, transform, size, cv2.INTER_LINEAR),
+        warp_pixels(cells, transform, size // CELL_SIZE, cv2.INTER_NEAREST),
+    )

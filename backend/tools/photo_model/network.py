@@ -1,5 +1,6 @@
-"""MobileNetV2 (width 1.4) with four output heads."""
+"""MobileNetV2 (width 1.4) with five outputs."""
 
+import math
 from itertools import pairwise
 from pathlib import Path
 from typing import NamedTuple
@@ -11,6 +12,14 @@ from torch import Tensor, nn
 CONVOLUTION_COUNT = 52
 STRIDE_16_BLOCK_INDEX = 13
 """Index in `Network.blocks` of the last block whose output has a stride of 16 pixels."""
+POOLED_BLOCK_INDICES = (6, 10, STRIDE_16_BLOCK_INDEX)
+"""Blocks whose mean and standard deviation give the image head the photo's color and texture."""
+INITIAL_PRESENCE_LOGIT = -4.5
+INITIAL_FOOD_LOGIT = 2.0
+INITIAL_KCAL = 300
+LOCAL_PRESENCE_SCALE = 0.3
+LOG_KCAL_SCALE = 0.15
+"""Log kcal varies less than a logit, so it takes smaller steps at the same learning rate."""
 
 
 class Outputs(NamedTuple):
@@ -20,6 +29,8 @@ class Outputs(NamedTuple):
     """Sigmoid logits per family: whether it is on the plate."""
     is_food: Tensor
     """One sigmoid logit: whether the photo shows food."""
+    log_kcal: Tensor
+    """Natural logarithm of the kcal of all the food in the photo."""
     cells: Tensor
     """Softmax logits per 16-pixel cell: background, unnamed food, then each family."""
 
@@ -93,10 +104,16 @@ class Network(nn.Module):
         super().__init__()
         self.blocks = load_blocks(initial_weights_path)
         channels = self.blocks[-1].output_channels
-        self.dropout = nn.Dropout(0.3)
-        self.image_head = nn.Linear(channels, food_count + family_count + 1)
-        self.head_sizes = [food_count, family_count, 1]
-        self.image_head.bias.data[food_count:-1] = -4.0
+        pooled_size = channels + 2 * sum(
+            self.blocks[index].output_channels for index in POOLED_BLOCK_INDICES
+        )
+        self.head_sizes = [food_count, family_count, 1, 1]
+        output_layer = nn.Linear(pooled_size, sum(self.head_sizes))
+        nn.init.zeros_(output_layer.weight)
+        output_layer.bias.data[food_count:-2] = INITIAL_PRESENCE_LOGIT
+        output_layer.bias.data[-2:] = torch.tensor([INITIAL_FOOD_LOGIT, 0])
+        self.image_head = nn.Sequential(nn.BatchNorm1d(pooled_size), nn.Dropout(0.2), output_layer)
+        self.local_presence_head = nn.Conv2d(channels, family_count, 1, bias=False)
         self.coarse_cell_head = nn.Conv2d(channels, family_count + 2, 1)
         fine_channels = self.blocks[STRIDE_16_BLOCK_INDEX].output_channels
         self.fine_cell_head = nn.Conv2d(fine_channels, family_count + 2, 1)
@@ -116,14 +133,27 @@ class Network(nn.Module):
 
     def forward(self, images: Tensor) -> Outputs:
         """`images` is N×3×H×W RGB in [-1, 1], with H and W multiples of 32."""
-        features = images
+        features, statistics = images, []
         for index, block in enumerate(self.blocks):
             features = block(features)
+            if index in POOLED_BLOCK_INDICES:
+                variance = features.var(dim=(2, 3), correction=0)
+                statistics += [features.mean(dim=(2, 3)), (variance + 1e-4).sqrt()]
             if index == STRIDE_16_BLOCK_INDEX:
                 fine_cells = self.fine_cell_head(features)
         coarse_cells = nn.functional.interpolate(
             self.coarse_cell_head(features), scale_factor=2, mode="bilinear"
         )
-        logits = self.image_head(self.dropout(features.mean(dim=(2, 3))))
-        main_food, presence, is_food = logits.split(self.head_sizes, dim=1)
-        return Outputs(main_food, presence, is_food, coarse_cells + fine_cells)
+        pooled = torch.cat([*statistics, features.mean(dim=(2, 3))], dim=1)
+        main_food, presence, is_food, log_kcal = self.image_head(pooled).split(
+            self.head_sizes, dim=1
+        )
+        # The mean over the photo dilutes a small side dish, and the maximum does not.
+        local_presence = self.local_presence_head(features).amax(dim=(2, 3))
+        return Outputs(
+            main_food=main_food,
+            presence=presence + LOCAL_PRESENCE_SCALE * local_presence,
+            is_food=is_food,
+            log_kcal=math.log(INITIAL_KCAL) + LOG_KCAL_SCALE * log_kcal,
+            cells=coarse_cells + fine_cells,
+        )

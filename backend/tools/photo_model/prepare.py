@@ -13,18 +13,17 @@ from pathlib import Path, PurePosixPath
 import numpy as np
 from PIL import Image, ImageOps
 
+from tools.photo_model.label_files import LabelFile, load_model_labels
 from tools.photo_model.readers import DEFERRED_LABEL, READERS
 from tools.photo_model.shards import IMAGE_SIZE, MASK_SIZE, Photo, write_shard
 from tools.photo_model.sources import IMAGE_SUFFIXES, Clone, Source, load_sources
 from tools.photo_model.vocabulary import NON_FOOD_LABEL, Vocabulary
 
 SHARD_PHOTO_COUNT = 1000
-WEBP_QUALITY = 42
+JPEG_QUALITY = 88
 MAX_DUPLICATE_DISTANCE = 4
 """Hamming distance between the 64-bit difference hashes of two copies of a photo."""
 FOODSEG_CATEGORIES_PATH = "data/FoodSeg103/category_id.txt"
-
-LabelFile = dict[str, dict[str, float] | None]
 
 
 def compute_hash(image: Image.Image) -> int:
@@ -46,17 +45,16 @@ class DuplicateIndex:
 
 
 def encode_photo(photo: Photo) -> tuple[Photo, int] | None:
-    """Shrink the image to a square WebP and hash it. Return None when it cannot be decoded."""
+    """Shrink the image to a square JPEG and hash it. Return None when it cannot be decoded."""
     try:
         with Image.open(io.BytesIO(photo.image)) as original:
             original.draft("RGB", (IMAGE_SIZE, IMAGE_SIZE))
             image = ImageOps.exif_transpose(original).convert("RGB")
     except (OSError, ValueError, SyntaxError):
         return None
-    size = min(IMAGE_SIZE, max(image.size))
-    image = image.resize((size, size), Image.Resampling.BILINEAR)
+    image = image.resize((IMAGE_SIZE, IMAGE_SIZE), Image.Resampling.BILINEAR)
     buffer = io.BytesIO()
-    image.save(buffer, "WEBP", quality=WEBP_QUALITY if size == IMAGE_SIZE else 75, method=2)
+    image.save(buffer, "JPEG", quality=JPEG_QUALITY)
     photo.image = buffer.getvalue()
     return photo, compute_hash(image)
 
@@ -80,32 +78,31 @@ def attach_mask(photo: Photo, clone: Clone, categories: dict[int, str]) -> None:
 def select_photos(source: Source, clone: Clone, label_file: LabelFile, seed: int) -> list[Photo]:
     """Return up to `source.label_limit` photos per known label, without their image bytes."""
     vocabulary = Vocabulary()
-    labels_by_identity: dict[str, dict[str, float]] = {}
-    paths_by_identity: dict[str, str] = {}
+    photos_by_identity: dict[str, Photo] = {}
     for path in clone.list_images():
         label = READERS[source.reader](PurePosixPath(path))
-        labels = label_file.get(f"{source.name}/{path}", {label: 1.0} if label else {})
-        if label is None or labels is None or (source.reader == "label_file" and not labels):
+        entry = label_file.get(f"{source.name}/{path}", {"foods": {label: 1.0} if label else {}})
+        if label is None or entry is None or (source.reader == "label_file" and not entry["foods"]):
             continue
-        if labels and not any(
-            name == NON_FOOD_LABEL or vocabulary.find_foods(source.name, name) for name in labels
+        if entry["foods"] and not any(
+            name == NON_FOOD_LABEL or vocabulary.find_foods(source.name, name)
+            for name in entry["foods"]
         ):
             continue
         # UECFood repeats a photo of several dishes, under one file name, in each dish's directory.
         identity = PurePosixPath(path).name if source.reader == "uec" else path
-        paths_by_identity[identity] = path
-        labels_by_identity.setdefault(identity, {}).update(labels)
+        photo = Photo(source.name, path, {}, b"", kcal=entry.get("kcal"))
+        photos_by_identity.setdefault(identity, photo).labels.update(entry["foods"])
 
-    identities = sorted(paths_by_identity)
-    random.Random(seed).shuffle(identities)
+    candidates = list(photos_by_identity.values())
+    random.Random(seed).shuffle(candidates)
     label_counts: Counter[str] = Counter()
     photos = []
-    for identity in identities:
-        labels = labels_by_identity[identity]
-        rarest_label = min(labels, key=label_counts.__getitem__, default=DEFERRED_LABEL)
+    for photo in candidates:
+        rarest_label = min(photo.labels, key=label_counts.__getitem__, default=DEFERRED_LABEL)
         label_counts[rarest_label] += 1
         if label_counts[rarest_label] <= source.label_limit:
-            photos.append(Photo(source.name, paths_by_identity[identity], labels, b""))
+            photos.append(photo)
     return photos
 
 
@@ -132,11 +129,12 @@ def index_excluded_photos(directories: list[Path], index: DuplicateIndex) -> Non
 def parse_arguments() -> argparse.Namespace:
     parser = argparse.ArgumentParser(description=__doc__)
     parser.add_argument("clones_directory", type=Path, help="holds <owner>/<repository> clones")
-    parser.add_argument("output_directory", type=Path)
+    parser.add_argument("output_directory", type=Path, help="must not exist yet")
     parser.add_argument(
         "--labels",
         type=Path,
-        help='JSON object from "<source>/<path>" to {"<label>": share}, or to null to skip it',
+        help='JSON object from "<source>/<path>" to {"foods": {"<label>": share}, "kcal": number}, '
+        "where kcal is optional, or to null to skip the photo",
     )
     parser.add_argument(
         "--exclude",
@@ -153,7 +151,8 @@ def parse_arguments() -> argparse.Namespace:
 
 def main() -> None:
     arguments = parse_arguments()
-    arguments.output_directory.mkdir(parents=True, exist_ok=True)
+    # Training reads every shard in the directory, so none may remain from other options.
+    arguments.output_directory.mkdir(parents=True)
     label_file = json.loads(arguments.labels.read_text()) if arguments.labels else {}
     index = DuplicateIndex()
     index_excluded_photos(arguments.exclude, index)
@@ -162,7 +161,8 @@ def main() -> None:
             if arguments.commercial_only and not source.commercial:
                 continue
             with Clone(arguments.clones_directory, source) as clone:
-                selected = select_photos(source, clone, label_file, arguments.seed)
+                labels = load_model_labels(source) | label_file
+                selected = select_photos(source, clone, labels, arguments.seed)
                 unique_count = 0
                 for start in range(0, len(selected), SHARD_PHOTO_COUNT):
                     batch = read_photos(source, clone, selected[start : start + SHARD_PHOTO_COUNT])

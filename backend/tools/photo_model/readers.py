@@ -7,7 +7,7 @@ from pathlib import PurePosixPath
 from tools.photo_model.vocabulary import NON_FOOD_LABEL
 
 DEFERRED_LABEL = ""
-"""The photo shows food. Its labels, if any, come from a mask or a label file."""
+"""The photo's labels come from a mask or a label file."""
 
 # WordNet offsets of ImageNet's dishes, produce and drinks, and of corn and edible fungi.
 IMAGENET_FOOD_OFFSETS = (range(7_565_083, 7_932_040), range(12_144_580, 13_133_614))
@@ -67,6 +67,5 @@ READERS: dict[str, Callable[[PurePosixPath], str | None]] = {
     "imagenet": read_imagenet_label,
     "caltech": read_caltech_label,
     "mask": defer_label,
-    "unlabelled": defer_label,
     "label_file": defer_label,
 }

@@ -15,6 +15,8 @@ class Food:
     family: str
     """Foods of one family look alike, and a plate holds at most one of them."""
     slots: tuple[str, ...]
+    weight: float
+    """Relative sampling weight: above 1 for what people eat daily, below 1 for rare dishes."""
     labels: tuple[str, ...]
 
 
@@ -28,6 +30,7 @@ class Vocabulary:
                     name=row["food"],
                     family=row["family"],
                     slots=tuple(row["slots"].split(",")),
+                    weight=float(row["weight"]),
                     labels=tuple(filter(None, row["labels"].split(","))),
                 )
                 for row in csv.DictReader(foods_file, delimiter="\t")
