@@ -6,7 +6,7 @@ Run it in the server's environment. tools/evaluate_photos.py describes the forma
 import argparse
 import json
 import random
-from collections.abc import Sequence
+from collections.abc import Mapping, Sequence
 from dataclasses import asdict, dataclass, replace
 from functools import cache
 from pathlib import Path
@@ -31,18 +31,20 @@ from app.estimator.photo.network import (
     compute_softmax,
 )
 from app.estimator.photo.portions import estimate_servings
-from app.estimator.photo.recognition import MAX_CONFIDENCE, RecognizedFood, Recognizer
+from app.estimator.photo.recognition import MAX_CONFIDENCE, RecognizedMeal, Recognizer
 from tools.evaluate_photos import MIN_RATIO_KCAL, Example, Result, load_examples, print_metrics
 
 FOLD_COUNT = 5
 BIAS_PENALTY = 2.0
 """Inverse variance of the Gaussian prior on each family's and each food's bias."""
-MAX_FAMILY_BIAS = 2.0
+MAX_FAMILY_BIAS = 1.2
 MAX_FOOD_BIAS = 0.5
 """Accepted words seldom tell the foods of a family apart, so the network decides among them."""
+TOPPING_FAMILIES = ("cheese", "butter")
+"""Accepted words include toppings, which is no reason to favor one as the main food."""
 AREA_EXPONENT = 0.25
 """Fixed, because a few hundred photos taken from unknown distances do not determine it."""
-FITTED_PORTION_FIELDS = ("main", "side", "serving_kcal", "meal_kcal")
+FITTED_PORTION_FIELDS = ("photo_kcal_weight", "offset", "typical_meal_weight")
 RANGE_COVERAGE = 0.8
 
 
@@ -52,7 +54,6 @@ class Sample:
     set_path: Path
     prediction: Prediction
     weight: float
-    """Evens out the influence of large and small sets."""
 
 
 @cache
@@ -93,7 +94,8 @@ def fit_priors(samples: Sequence[Sample], classes: FoodClasses) -> Calibration:
         )
         food_biases = food_biases.clip(-MAX_FOOD_BIAS, MAX_FOOD_BIAS)
         family_biases = family_biases.clip(-MAX_FAMILY_BIAS, MAX_FAMILY_BIAS)
-    biases = (food_biases + family_biases[families]).round(2).tolist()
+    max_biases = [0 if food.family in TOPPING_FAMILIES else np.inf for food in classes.foods]
+    biases = np.minimum(food_biases + family_biases[families], max_biases).round(2).tolist()
     return Calibration(
         main_food_weight=round(float(feature_weights[0]), 3),
         presence_weight=round(float(feature_weights[1]), 3),
@@ -107,7 +109,7 @@ def fit_confidence(
     """Fit Platt scaling of the main food's probability by Newton's method."""
     samples = [sample for sample in samples if sample.example.accepted_words]
     recognizer = Recognizer(classes, calibration)
-    mains = [recognizer.recognize_foods(sample.prediction)[0] for sample in samples]
+    mains = [recognizer.recognize_meal(sample.prediction).foods[0] for sample in samples]
     is_correct = np.array(
         [s.example.accepts_name(main.food.name) for s, main in zip(samples, mains, strict=True)]
     )
@@ -124,16 +126,16 @@ def fit_confidence(
     return replace(calibration, confidence_slope=slope, confidence_intercept=intercept)
 
 
-def compute_kcals(
-    meals: Sequence[Sequence[RecognizedFood]], coefficients: PortionCoefficients
-) -> FloatArray:
+def compute_kcals(meals: Sequence[RecognizedMeal], coefficients: PortionCoefficients) -> FloatArray:
     return np.array(
         [
             sum(
                 item.food.get_kcal(serving.grams)
-                for item, serving in zip(foods, estimate_servings(foods, coefficients), strict=True)
+                for item, serving in zip(
+                    meal.foods, estimate_servings(meal, coefficients), strict=True
+                )
             )
-            for foods in meals
+            for meal in meals
         ]
     )
 
@@ -144,22 +146,24 @@ def fit_portions(
     """Minimize the absolute kcal error by coordinate descent, then fit the kcal range."""
     samples = [sample for sample in samples if sample.example.kcal is not None]
     recognizer = Recognizer(classes, calibration)
-    meals = [recognizer.recognize_foods(sample.prediction) for sample in samples]
+    meals = [recognizer.recognize_meal(sample.prediction) for sample in samples]
     true_kcals = np.array([sample.example.kcal for sample in samples])
     weights = np.array([sample.weight for sample in samples])
 
     def compute_error(coefficients: PortionCoefficients) -> float:
         return float(weights @ np.abs(compute_kcals(meals, coefficients) - true_kcals))
 
-    best = PortionCoefficients(area=AREA_EXPONENT)
-    for step in (0.3, 0.2, 0.2, 0.1, 0.1):
+    best = PortionCoefficients(photo_kcal_weight=0.8, area_exponent=AREA_EXPONENT)
+    for step in (0.2, 0.1, 0.1, 0.05):
         for name in FITTED_PORTION_FIELDS:
             values = (round(getattr(best, name) + step * count, 2) for count in (0, -1, 1, -2, 2))
             best = min((replace(best, **{name: value}) for value in values), key=compute_error)
 
-    ratios = (true_kcals / compute_kcals(meals, best).clip(min=1))[true_kcals >= MIN_RATIO_KCAL]
+    ratios = true_kcals / compute_kcals(meals, best).clip(min=1)
+    ratio_weights = weights * (true_kcals >= MIN_RATIO_KCAL)
     tail = (1 - RANGE_COVERAGE) / 2
-    low, high = np.quantile(ratios, [tail, 1 - tail]).round(2).tolist()
+    bounds = np.quantile(ratios, [tail, 1 - tail], weights=ratio_weights, method="inverted_cdf")
+    low, high = bounds.round(2).tolist()
     return replace(calibration, portion=best, kcal_low_factor=low, kcal_high_factor=high)
 
 
@@ -176,20 +180,18 @@ def cross_validate(samples: Sequence[Sample], classes: FoodClasses) -> dict[Path
         recognizer = Recognizer(classes, calibration)
         for sample in samples[fold::FOLD_COUNT]:
             is_food = sample.prediction.food_probability >= MIN_FOOD_PROBABILITY
-            foods = recognizer.recognize_foods(sample.prediction)
-            estimate = build_photo_estimate(foods, calibration) if is_food else None
+            meal = recognizer.recognize_meal(sample.prediction)
+            estimate = build_photo_estimate(meal, calibration) if is_food else None
             results[sample.set_path].append((sample.example, estimate))
     return results
 
 
-def load_samples(model_directory: Path, set_paths: Sequence[Path]) -> list[Sample]:
+def load_samples(model_directory: Path, set_weights: Mapping[Path, float]) -> list[Sample]:
     network = Network(model_directory)
     samples = []
-    for set_path in set_paths:
-        examples = load_examples(set_path)
-        for example in examples:
+    for set_path, weight in set_weights.items():
+        for example in load_examples(set_path):
             prediction = network.predict(decode_image(example.path.read_bytes()))
-            weight = min(2, 400 / len(examples))
             samples.append(Sample(example, set_path, prediction, weight))
     random.Random(0).shuffle(samples)
     return samples
@@ -199,9 +201,17 @@ def main() -> None:
     parser = argparse.ArgumentParser(description=__doc__)
     parser.add_argument("model_directory", type=Path)
     parser.add_argument("sets", type=Path, nargs="+")
+    parser.add_argument(
+        "--weights", type=float, nargs="+", help="of one photo of each set, in order; default 1"
+    )
     arguments = parser.parse_args()
+    weights = arguments.weights or [1] * len(arguments.sets)
+    if len(weights) != len(arguments.sets):
+        parser.error(f"--weights has {len(weights)} values for {len(arguments.sets)} sets")
     classes = load_food_classes(arguments.model_directory)
-    samples = load_samples(arguments.model_directory, arguments.sets)
+    samples = load_samples(
+        arguments.model_directory, dict(zip(arguments.sets, weights, strict=True))
+    )
     for set_path, results in cross_validate(samples, classes).items():
         print_metrics(set_path, results)
     content = json.dumps(asdict(fit_calibration(samples, classes)), indent=2)

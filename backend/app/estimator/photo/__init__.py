@@ -50,8 +50,8 @@ class PhotoEstimator:
             if not note:
                 raise NoFoodFoundError("the photo shows no food")
             return estimate_answered_text(note, answer=None)
-        foods = self._recognizer.recognize_foods(prediction, slot, food_history)
-        return build_photo_estimate(foods, self._calibration, note)
+        meal = self._recognizer.recognize_meal(prediction, slot, food_history)
+        return build_photo_estimate(meal, self._calibration, note)
 
 
 def _is_blank(image: Image.Image) -> bool:

@@ -6,7 +6,7 @@ from dataclasses import replace
 from app.estimator.photo.model_files import Calibration
 from app.estimator.photo.note import apply_note
 from app.estimator.photo.portions import estimate_servings
-from app.estimator.photo.recognition import RecognizedFood
+from app.estimator.photo.recognition import RecognizedFood, RecognizedMeal
 from app.estimator.text import load_catalog
 from app.estimator.text.composition import Item, Meal
 from app.estimator.text.estimates import build_estimate
@@ -16,17 +16,18 @@ from app.estimator.text.phrases import Link
 from app.estimator.text.quantities import Quantity
 from app.estimator.types import Estimate, EstimatedFood
 
-SURE_CONFIDENCE = 0.8
+SURE_CONFIDENCE = 0.7
 """The probability that the main food is right from which a meal needs no review."""
 MAX_UNSURE_CONFIDENCE = 0.59
 """Just below the meal confidence under which the product shows Needs review."""
 
 
 def build_photo_estimate(
-    recognized_foods: Sequence[RecognizedFood], calibration: Calibration, note: str | None = None
+    recognized_meal: RecognizedMeal, calibration: Calibration, note: str | None = None
 ) -> Estimate:
     lexicon = load_catalog()
-    servings = estimate_servings(recognized_foods, calibration.portion)
+    recognized_foods = recognized_meal.foods
+    servings = estimate_servings(recognized_meal, calibration.portion)
     items = [
         Item(Mention(recognized.food, Link.STOP, Quantity(), words=(), quality=1), serving)
         for recognized, serving in zip(recognized_foods, servings, strict=True)

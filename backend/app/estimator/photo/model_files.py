@@ -37,13 +37,15 @@ class FoodClasses:
 
 @dataclass(frozen=True)
 class PortionCoefficients:
-    """Coefficients of the log of the factor on a typical serving. See portions.py."""
+    """Weights on a logarithmic scale. The defaults leave the catalog's servings unchanged."""
 
-    main: float = 0
-    side: float = 0
-    area: float = 0
-    serving_kcal: float = 0
-    meal_kcal: float = 0
+    offset: float = 0
+    photo_kcal_weight: float = 0
+    """Of the network's kcal, against that of the typical servings."""
+    typical_meal_weight: float = 0
+    """Of a typical meal's kcal, when the main food is wholly uncertain."""
+    area_exponent: float = 0
+    """On each food's visible area, which divides the meal among its foods."""
 
 
 @dataclass(frozen=True)

@@ -24,6 +24,8 @@ class Prediction:
     """Per food."""
     presence_probabilities: FloatArray
     """Per family."""
+    kcal: float
+    """Of all the food in the photo, judged from its look alone."""
     food_area: float
     """Share of the photo that food covers."""
     family_areas: FloatArray
@@ -41,10 +43,13 @@ def compute_sigmoid(logits: FloatArray) -> FloatArray:
 
 
 def create_views(image: Image.Image) -> list[Image.Image]:
-    """Return the whole photo, then the mirror image of its center."""
-    size = (VIEW_SIZE, VIEW_SIZE)
-    center = ImageOps.fit(image, size, Image.Resampling.BILINEAR, bleed=ZOOM_BORDER_SHARE)
-    return [image.resize(size, Image.Resampling.BILINEAR), ImageOps.mirror(center)]
+    """Return the whole photo, the mirror image of its central square, and a closer crop."""
+    size, resampling = (VIEW_SIZE, VIEW_SIZE), Image.Resampling.BILINEAR
+    return [
+        image.resize(size, resampling),
+        ImageOps.mirror(ImageOps.fit(image, size, resampling)),
+        ImageOps.fit(image, size, resampling, bleed=ZOOM_BORDER_SHARE),
+    ]
 
 
 class Network:
@@ -58,15 +63,16 @@ class Network:
     def predict(self, image: Image.Image) -> Prediction:
         pixels = np.array([np.asarray(view) for view in create_views(image)], dtype=np.float32)
         outputs = self._session.run(
-            ["main_food", "presence", "is_food", "cells"],
+            ["main_food", "presence", "is_food", "log_kcal", "cells"],
             {"images": pixels.transpose(0, 3, 1, 2) / 127.5 - 1},
         )
-        main_food, presence, is_food, cells = (output.astype(np.float64) for output in outputs)
+        main_food, presence, is_food, log_kcal, cells = (o.astype(np.float64) for o in outputs)
         areas = compute_softmax(cells[0], axis=0).mean(axis=(1, 2))
         return Prediction(
             food_probability=compute_sigmoid(is_food.mean(axis=0)).item(),
             main_food_logits=main_food.mean(axis=0),
             presence_probabilities=compute_sigmoid(presence.mean(axis=0)),
+            kcal=float(np.exp(log_kcal.mean())),
             food_area=float(1 - areas[0]),
             family_areas=areas[FIRST_FAMILY_CELL_CLASS:],
         )

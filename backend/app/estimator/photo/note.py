@@ -97,4 +97,15 @@ def _apply_named_foods(items: Sequence[Item], named: Meal) -> Meal:
         if item.food not in named.excluded
         and not any(is_same_kind(item, named_item) for named_item in named.items)
     ]
-    return Meal([*named.items, *others], named.excluded)
+    named_items = [_keep_recognized_serving(item, items) for item in named.items]
+    return Meal([*named_items, *others], named.excluded)
+
+
+def _keep_recognized_serving(named_item: Item, items: Sequence[Item]) -> Item:
+    """A note that only confirms a food ("rice") leaves its portion as the photo shows it."""
+    recognized = next((item for item in items if item.food is named_item.food), None)
+    mention = named_item.mention
+    has_amount = mention.quantity.is_stated or mention.quantity.vague_factor or mention.is_plural
+    if recognized is None or has_amount:
+        return named_item
+    return replace(named_item, serving=recognized.serving)

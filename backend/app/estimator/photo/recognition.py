@@ -1,7 +1,7 @@
 """Chooses the main food, its sides and their alternatives from the network's prediction."""
 
 import math
-from collections.abc import Mapping
+from collections.abc import Mapping, Sequence
 from dataclasses import dataclass
 
 import numpy as np
@@ -15,14 +15,13 @@ from app.estimator.text.parsing import parse_food
 UNUSUAL_SLOT_BIAS = -0.5
 HISTORY_WEIGHT = 0.4
 MAX_HISTORY_BIAS = 1.2
-MIN_SIDE_PROBABILITY = 0.3
-MIN_LIGHT_MEAL_SIDE_PROBABILITY = 0.05
-"""Applies while an unsure meal is below LIGHT_MEAL_KCAL: it probably has an unrecognized food."""
-LIGHT_MEAL_KCAL = 170
-MAX_LIGHT_MEAL_CONFIDENCE = 0.6
+MIN_SIDE_PROBABILITY = 0.5
+MIN_EXPLAINED_KCAL_SHARE = 1 / 3
+"""While typical servings explain less of the photo's kcal than this, the meal lacks a food."""
+MIN_MISSING_SIDE_PROBABILITY = 0.08
 MAX_SIDE_COUNT = 3
 ALTERNATIVE_COUNT = 4
-REPEATED_FAMILY_FACTOR = 0.2
+REPEATED_FAMILY_FACTOR = 0.1
 """Applied to a candidate's probability for each food of its family that is already offered."""
 MAX_CONFIDENCE = 0.9
 
@@ -35,6 +34,17 @@ class RecognizedFood:
     """Share of the photo that the food covers."""
     alternatives: tuple[str, ...] = ()
 
+    @property
+    def typical_kcal(self) -> float:
+        return _get_typical_kcal(self.food)
+
+
+@dataclass(frozen=True)
+class RecognizedMeal:
+    foods: Sequence[RecognizedFood]
+    """The main food, then the sides in order of probability."""
+    photo_kcal: float
+
 
 class Recognizer:
     def __init__(self, classes: FoodClasses, calibration: Calibration) -> None:
@@ -44,13 +54,12 @@ class Recognizer:
         self._biases = np.array([calibration.food_biases.get(f.name, 0) for f in classes.foods])
         self.foods = [parse_food(food.name, load_catalog()).food for food in classes.foods]
 
-    def recognize_foods(
+    def recognize_meal(
         self,
         prediction: Prediction,
         slot: str | None = None,
         food_history: Mapping[str, int] | None = None,
-    ) -> list[RecognizedFood]:
-        """Return the main food, then the sides in order of probability."""
+    ) -> RecognizedMeal:
         presence = prediction.presence_probabilities
         probabilities = compute_softmax(
             self._calibration.main_food_weight * prediction.main_food_logits
@@ -62,7 +71,7 @@ class Recognizer:
         main_family = int(family_probabilities.argmax())
         main_index = self._choose_family_member(main_family, probabilities)
         confidence = self._calibrate_confidence(float(family_probabilities[main_family]))
-        side_indices = self._choose_sides(main_index, confidence, presence, probabilities)
+        side_indices = self._choose_sides(main_index, prediction, probabilities)
         sides = [
             RecognizedFood(
                 self.foods[index],
@@ -77,7 +86,7 @@ class Recognizer:
             area=prediction.food_area - sum(side.area for side in sides),
             alternatives=self._choose_alternatives([main_index, *side_indices], probabilities),
         )
-        return [main, *sides]
+        return RecognizedMeal([main, *sides], prediction.kcal)
 
     def _compute_context_biases(
         self, slot: str | None, food_history: Mapping[str, int]
@@ -91,16 +100,16 @@ class Recognizer:
         return int((probabilities * (self._family_indices == family_index)).argmax())
 
     def _choose_sides(
-        self, main_index: int, confidence: float, presence: FloatArray, probabilities: FloatArray
+        self, main_index: int, prediction: Prediction, probabilities: FloatArray
     ) -> list[int]:
         """Return one food of each family that is present, unless a chosen dish contains it."""
         indices = [main_index]
+        presence = prediction.presence_probabilities
         is_drink = self.foods[main_index].group.role is Role.DRINK
-        may_be_incomplete = confidence < MAX_LIGHT_MEAL_CONFIDENCE and not is_drink
         for family_index in np.argsort(-presence):
-            kcal = sum(self.foods[i].get_kcal(self.foods[i].default_grams) for i in indices)
-            is_light = may_be_incomplete and kcal < LIGHT_MEAL_KCAL
-            threshold = MIN_LIGHT_MEAL_SIDE_PROBABILITY if is_light else MIN_SIDE_PROBABILITY
+            kcal = sum(_get_typical_kcal(self.foods[index]) for index in indices)
+            is_incomplete = not is_drink and kcal < MIN_EXPLAINED_KCAL_SHARE * prediction.kcal
+            threshold = MIN_MISSING_SIDE_PROBABILITY if is_incomplete else MIN_SIDE_PROBABILITY
             if presence[family_index] < threshold:
                 break
             index = self._choose_family_member(family_index, probabilities)
@@ -144,3 +153,7 @@ def is_overlapping(first: Food, second: Food) -> bool:
 def _has_ingredient_like(dish: Food, food: Food) -> bool:
     ingredients = (load_catalog().find_food(name) for name in (*dish.recipe_shares, *dish.includes))
     return any(ingredient and ingredient.group is food.group for ingredient in ingredients)
+
+
+def _get_typical_kcal(food: Food) -> float:
+    return food.get_kcal(food.default_grams)

@@ -27,16 +27,20 @@ CLASSES = FoodClasses(
 )
 
 
-def recognize_foods(probabilities, presence=None, areas=None, calibration=None, **context):
+def recognize_foods(
+    probabilities, presence=None, areas=None, calibration=None, kcal=100, **context
+):
     families = dict.fromkeys(FAMILIES.values())
     prediction = Prediction(
         food_probability=1,
         main_food_logits=np.log([probabilities.get(name, 1e-4) for name in FAMILIES]),
         presence_probabilities=np.array([(presence or {}).get(name, 0) for name in families]),
+        kcal=kcal,
         food_area=0.5,
         family_areas=np.array([(areas or {}).get(name, 0) for name in families]),
     )
-    return Recognizer(CLASSES, calibration or Calibration()).recognize_foods(prediction, **context)
+    recognizer = Recognizer(CLASSES, calibration or Calibration())
+    return recognizer.recognize_meal(prediction, **context).foods
 
 
 def get_names(foods):
@@ -85,10 +89,8 @@ def test_present_families_become_sides():
     assert get_names(foods) == ["Fried egg", "Toast"]
 
 
-def test_unsure_light_meal_gains_a_less_probable_side():
-    probabilities = {"Toast": 0.4, "Pancakes": 0.3, "Apple": 0.3}
-
-    foods = recognize_foods(probabilities, presence={"fries": 0.15, "apple": 0.1})
+def test_unexplained_kcal_add_a_less_probable_side():
+    foods = recognize_foods({"Toast": 1}, presence={"fries": 0.15, "apple": 0.1}, kcal=500)
 
     assert get_names(foods) == ["Toast", "French fries"]
 
