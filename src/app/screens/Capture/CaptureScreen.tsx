@@ -18,6 +18,7 @@ import { spacing } from '../../styles/theme';
 import { CameraUnavailable } from './CameraUnavailable';
 import { compressPhoto, type Photo, pickPhoto } from './photos';
 import { useCameraAccess } from './useCameraAccess';
+import { useTakePicture } from './useTakePicture';
 import { ShutterButton, Viewfinder } from './Viewfinder';
 
 export function CaptureScreen({ navigation, route }: ScreenProps<'Capture'>) {
@@ -28,6 +29,7 @@ export function CaptureScreen({ navigation, route }: ScreenProps<'Capture'>) {
   const { placement, placementLabel } = usePlacement(route.params);
   const { isSubmitting, submit } = useSubmission();
   const camera = useRef<CameraView>(null);
+  const takePicture = useTakePicture(camera);
   const [mealId] = useState(createId);
   const [cameraStatus, setCameraStatus] = useState<'starting' | 'ready' | 'failed'>('starting');
   const [isFlashOn, setIsFlashOn] = useState(false);
@@ -136,7 +138,7 @@ export function CaptureScreen({ navigation, route }: ScreenProps<'Capture'>) {
             <ShutterButton
               disabled={cameraStatus !== 'ready'}
               isLoading={isSubmitting}
-              onPress={() => capturePhoto(async () => camera.current?.takePictureAsync())}
+              onPress={() => capturePhoto(takePicture)}
             />
             <IconButton
               icon={isFlashOn ? 'flash' : 'flash-off-outline'}
