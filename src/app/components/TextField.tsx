@@ -106,7 +106,25 @@ export function TextField({
 
 /** Holds text, so that "0." survives typing; read the value with `parseNumber`. */
 export function NumberField(props: TextFieldProps) {
-  return <TextField inputMode="decimal" maxLength={12} selectTextOnFocus {...props} />;
+  // Selection on focus can run late, and in an empty field it would then select the first digit.
+  const [hadTextOnFocus, setHadTextOnFocus] = useState<boolean | null>(null);
+  const hasText = Boolean(props.value);
+  return (
+    <TextField
+      inputMode="decimal"
+      maxLength={12}
+      selectTextOnFocus={hadTextOnFocus ?? hasText}
+      {...props}
+      onFocus={(event) => {
+        setHadTextOnFocus(hasText);
+        props.onFocus?.(event);
+      }}
+      onBlur={(event) => {
+        setHadTextOnFocus(null);
+        props.onBlur?.(event);
+      }}
+    />
+  );
 }
 
 export function FieldMessage({ error, hint }: Pick<TextFieldProps, 'error' | 'hint'>) {
