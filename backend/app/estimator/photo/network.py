@@ -25,7 +25,7 @@ class Prediction:
     presence_probabilities: FloatArray
     """Per family."""
     kcal: float
-    """Of all the food in the photo, judged from its look alone."""
+    """Total for the photo, from the `log_kcal` output and independent of the catalog."""
     food_area: float
     """Share of the photo that food covers."""
     family_areas: FloatArray
